@@ -1,0 +1,33 @@
+const [expoIgnorePattern, ...otherIgnorePatterns] =
+  require('jest-expo/jest-preset').transformIgnorePatterns;
+
+function toRoots(directories) {
+  return directories.map((directory) => `<rootDir>/${directory}`);
+}
+
+const logicProject = {
+  displayName: 'logic',
+  testEnvironment: 'node',
+  roots: toRoots(['constants', 'content', 'domain', 'locales', 'packages', 'stores']),
+  transform: { '\\.ts$': ['babel-jest', { presets: ['babel-preset-expo'] }] },
+};
+
+const platformProjects = ['ios', 'android'].map((platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  roots: toRoots(['app', 'components', 'hooks', 'services', 'tests/acceptance']),
+  resolver: 'react-native-reanimated/jest/resolver',
+  setupFilesAfterEnv: ['<rootDir>/tests/support/setupNative.js'],
+  moduleNameMapper: {
+    '^@firebase/auth$': '<rootDir>/node_modules/@firebase/auth/dist/rn/index.js',
+  },
+  transformIgnorePatterns: [
+    expoIgnorePattern.replace('.pnpm|', '.pnpm|@shopify/flash-list|'),
+    ...otherIgnorePatterns,
+  ],
+}));
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [logicProject, '<rootDir>/functions/jest.config.js', ...platformProjects],
+};
