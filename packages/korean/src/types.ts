@@ -61,7 +61,25 @@ export interface Variant {
   kind: 'standard' | 'native' | 'casual';
 }
 
-export const RULE_IDS = ['liaison', 'neutralization', 'nasalization'] as const;
+export const RULE_IDS = [
+  'liaison',
+  'neutralization',
+  'clusterSimplification',
+  'aspiration',
+  'hDeletion',
+  'letterName',
+  'palatalization',
+  'nasalization',
+  'liquidNasalization',
+  'lateralization',
+  'tensification',
+  'stemTensification',
+  'modifierTensification',
+  'lexicalTensification',
+  'nInsertion',
+  'linkingS',
+  'vowelSimplification',
+] as const;
 export type RuleId = (typeof RULE_IDS)[number];
 
 /** One sound change. `fromJamo` is empty for an insertion and `toJamo` for a deletion. */

@@ -1,0 +1,45 @@
+import { classifyBoundary } from './boundaries/classifyBoundary';
+import { composeSyllable, type SyllableJamo } from './jamo';
+import { normalizeText } from './normalizeText';
+import { spellNumbers } from './numbers/spellNumbers';
+import { parseSyllables, replaceSyllables, type WrittenSyllable } from './parseSyllables';
+import { applyRules } from './rules/applyRules';
+import type { BoundaryKind, SoundChange } from './rules/types';
+import { simplifyVowel } from './rules/vowels';
+
+export interface SpokenSyllable extends SyllableJamo {
+  written: WrittenSyllable;
+  /** The accepted kinds of the boundary after this syllable. The first one was applied. */
+  boundaryKinds: BoundaryKind[];
+  /** The changes at the boundary after this syllable. */
+  changes: SoundChange[];
+}
+
+const END_OF_TEXT: SyllableJamo = { initial: '', medial: '', final: '' };
+
+export function pronounceSyllables(reading: string): SpokenSyllable[] {
+  const syllables = parseSyllables(reading);
+  let nextInitial = syllables[0]?.initial;
+  return syllables.map((written, index) => {
+    const next = syllables.at(index + 1);
+    const boundaryKinds: BoundaryKind[] = next ? classifyBoundary(syllables, index + 1) : ['pause'];
+    const boundary = applyRules(written.final, next ?? END_OF_TEXT, boundaryKinds[0]);
+    const initial = nextInitial;
+    nextInitial = boundary.initial;
+    const medial = simplifyVowel(written, initial);
+    return {
+      initial,
+      medial,
+      final: boundary.final,
+      written,
+      boundaryKinds,
+      changes: boundary.changes,
+    };
+  });
+}
+
+/** The standard pronunciation of `text` in Hangul. Spaces and unscored text are kept. */
+export function getPronunciation(text: string): string {
+  const reading = spellNumbers(normalizeText(text));
+  return replaceSyllables(reading, pronounceSyllables(reading).map(composeSyllable));
+}
