@@ -1,0 +1,100 @@
+import { isUint8Array } from 'node:util/types';
+
+import { type AudioData, decoder as createAacDecoder } from '@audio/decode-aac';
+import { MAX_AUDIO_MS } from '@ttobak/api';
+import { HttpsError } from 'firebase-functions/https';
+import { BufferSource, EncodedPacketSink, Input, type InputAudioTrack, MP4 } from 'mediabunny';
+
+import type { AudioDecoder } from '../speech';
+import { getDurationMs, getSampleCount } from './duration';
+import { convertToSpeechPcm } from './resample';
+
+const MAX_CHANNEL_COUNT = 2;
+const MAX_SAMPLE_RATE_HZ = 96_000;
+const SAMPLES_PER_AAC_FRAME = 1024;
+/** Encoder priming and padding: the frames by which a stream may differ from its duration. */
+const MAX_PADDING_FRAME_COUNT = 4;
+
+function createAudioError(expectation: string): HttpsError {
+  return new HttpsError('invalid-argument', `audioBase64: expected ${expectation}`);
+}
+
+/** Counts frames, because the duration in the header can understate the audio. */
+async function readFrames(track: InputAudioTrack, frameMs: number): Promise<Uint8Array[]> {
+  const maxFrameCount = MAX_AUDIO_MS / frameMs + MAX_PADDING_FRAME_COUNT;
+  const frames: Uint8Array[] = [];
+  for await (const packet of new EncodedPacketSink(track).packets()) {
+    frames.push(packet.data);
+    if (frames.length > maxFrameCount)
+      throw createAudioError(`at most ${MAX_AUDIO_MS} ms of audio`);
+  }
+  return frames;
+}
+
+async function decodeFrames(
+  frames: Uint8Array[],
+  codecConfig: Uint8Array,
+  primingSeconds: number,
+): Promise<AudioData> {
+  const decoder = await createAacDecoder({ asc: codecConfig, gapless: { start: primingSeconds } });
+  try {
+    return decoder.decode(frames);
+  } finally {
+    decoder.free();
+  }
+}
+
+async function decodeInput(input: Input): Promise<Float32Array> {
+  const track = await input.getPrimaryAudioTrack();
+  const config = await track?.getDecoderConfig();
+  if (!track || (await track.getCodec()) !== 'aac' || !isUint8Array(config?.description)) {
+    throw createAudioError('an m4a file with an AAC track');
+  }
+  if (config.numberOfChannels > MAX_CHANNEL_COUNT || config.sampleRate > MAX_SAMPLE_RATE_HZ) {
+    throw createAudioError(
+      `at most ${MAX_CHANNEL_COUNT} channels at ${MAX_SAMPLE_RATE_HZ} Hz, got ${config.numberOfChannels} at ${config.sampleRate} Hz`,
+    );
+  }
+  const durationMs = Math.round((await track.computeDuration()) * 1000);
+  if (durationMs > MAX_AUDIO_MS) {
+    throw createAudioError(`at most ${MAX_AUDIO_MS} ms of audio, got ${durationMs} ms`);
+  }
+
+  const frameMs = (1000 * SAMPLES_PER_AAC_FRAME) / config.sampleRate;
+  const frames = await readFrames(track, frameMs);
+  const primingSeconds = -(await track.getFirstTimestamp());
+  const { channelData, sampleRate } = await decodeFrames(
+    frames,
+    config.description,
+    primingSeconds,
+  );
+  if (channelData.length === 0) throw createAudioError('decodable AAC frames, got none');
+
+  // The decoder drops corrupt frames silently, which would be scored as omitted speech.
+  const decodedSamples = convertToSpeechPcm(channelData, sampleRate);
+  const decodedMs = Math.round(getDurationMs(decodedSamples));
+  if (decodedMs < durationMs - MAX_PADDING_FRAME_COUNT * frameMs) {
+    throw createAudioError(`${durationMs} ms of decodable audio, got ${decodedMs} ms`);
+  }
+
+  // Restores the container's duration, so that a recording of the minimum length is accepted.
+  const samples = new Float32Array(getSampleCount(durationMs));
+  samples.set(decodedSamples.subarray(0, samples.length));
+  return samples;
+}
+
+/** Decodes AAC in an MP4 container, in memory. An overlong file is rejected before decoding. */
+export function createM4aDecoder(): AudioDecoder {
+  return {
+    async decodeAudio(bytes) {
+      const input = new Input({ source: new BufferSource(bytes), formats: [MP4] });
+      try {
+        return await decodeInput(input);
+      } catch (error) {
+        throw error instanceof HttpsError ? error : createAudioError('a well-formed m4a file');
+      } finally {
+        input.dispose();
+      }
+    },
+  };
+}

@@ -1,0 +1,60 @@
+import { SAMPLE_RATE_HZ } from '../speech';
+
+/** The low-pass cutoff as a fraction of the lower Nyquist frequency. */
+const CUTOFF_RATIO = 0.92;
+/** Zero crossings of the sinc on each side of a kernel. */
+const ZERO_CROSSING_COUNT = 6;
+/** Kernels for fractional input positions. 160 is exact for 44.1 kHz and 48 kHz. */
+const PHASE_COUNT = 160;
+
+function mixToMono(channelData: Float32Array[]): Float32Array {
+  if (channelData.length === 1) return channelData[0];
+  const samples = new Float32Array(channelData[0].length);
+  for (const channel of channelData) {
+    for (let index = 0; index < samples.length; index++) {
+      samples[index] += channel[index] / channelData.length;
+    }
+  }
+  return samples;
+}
+
+/** A Hann-windowed sinc with unit gain, centred `fraction` of a sample after tap `radius - 1`. */
+function createKernel(radius: number, cutoff: number, fraction: number): Float32Array {
+  const kernel = new Float32Array(2 * radius).map((_, tapIndex) => {
+    const angle = Math.PI * (tapIndex - (radius - 1) - fraction);
+    const sinc = angle === 0 ? cutoff : Math.sin(cutoff * angle) / angle;
+    return sinc * (1 + Math.cos(angle / radius));
+  });
+  const gain = kernel.reduce((total, weight) => total + weight);
+  return kernel.map((weight) => weight / gain);
+}
+
+function resample(input: Float32Array, inputRateHz: number): Float32Array {
+  const step = inputRateHz / SAMPLE_RATE_HZ;
+  const cutoff = CUTOFF_RATIO / Math.max(1, step);
+  const radius = Math.ceil(ZERO_CROSSING_COUNT / cutoff);
+  const kernels = Array.from({ length: PHASE_COUNT }, (_, phase) =>
+    createKernel(radius, cutoff, phase / PHASE_COUNT),
+  );
+  const paddedInput = new Float32Array(input.length + 2 * radius);
+  paddedInput.set(input, radius - 1);
+
+  const output = new Float32Array(Math.round(input.length / step));
+  for (let outputIndex = 0; outputIndex < output.length; outputIndex++) {
+    const position = Math.round(outputIndex * step * PHASE_COUNT);
+    const startIndex = Math.floor(position / PHASE_COUNT);
+    const kernel = kernels[position % PHASE_COUNT];
+    let sample = 0;
+    for (let tapIndex = 0; tapIndex < kernel.length; tapIndex++) {
+      sample += kernel[tapIndex] * paddedInput[startIndex + tapIndex];
+    }
+    output[outputIndex] = sample;
+  }
+  return output;
+}
+
+/** Converts one or more channels at `sampleRate` to mono PCM at `SAMPLE_RATE_HZ`. */
+export function convertToSpeechPcm(channelData: Float32Array[], sampleRate: number): Float32Array {
+  const samples = mixToMono(channelData);
+  return sampleRate === SAMPLE_RATE_HZ ? samples : resample(samples, sampleRate);
+}

@@ -1,0 +1,3 @@
+export { createAzureSpeechAssessor } from './assessor';
+export { type AzureConfig, getAzureOrigins } from './config';
+export { createAzureSpeechSynthesizer } from './synthesizer';
