@@ -13,7 +13,7 @@ import type {
   Voice,
 } from '@ttobak/api';
 import type { RefObject } from 'react';
-import type { View } from 'react-native';
+import type { ViewInstance } from 'react-native';
 
 export type Unsubscribe = () => void;
 
@@ -153,7 +153,7 @@ export interface Services {
   userDocuments: UserDocuments;
   /** `replaceReminders` cancels every scheduled reminder, then schedules the given ones. */
   notifications: { replaceReminders: (reminders: Reminder[]) => Promise<void> };
-  sharing: { shareViewAsImage: (viewRef: RefObject<View | null>) => Promise<void> };
+  sharing: { shareViewAsImage: (viewRef: RefObject<ViewInstance | null>) => Promise<void> };
   haptics: { play: (feedback: HapticFeedback) => void };
   /** BCP 47 tags, most preferred first. */
   locale: { getLanguageTags: () => string[] };
