@@ -1,0 +1,63 @@
+import { captureRef } from 'react-native-view-shot';
+
+import { createRecorder } from '../../services/audio/recorder';
+import type { AudioCache, AudioUris, Permissions, Services } from '../../services/types';
+import { createBrowserMicrophone } from './browserMicrophone';
+
+/** Replacements for the adapters that cannot run in a browser. */
+export function createBrowserServices(permissions: Permissions): Partial<Services> {
+  return {
+    recorder: createRecorder(createBrowserMicrophone()),
+    audioCache: createMemoryAudioCache(),
+    permissions: createBrowserPermissions(permissions),
+    notifications: {
+      replaceReminders: (reminders) => {
+        console.debug('Scheduled reminders', reminders);
+        return Promise.resolve();
+      },
+    },
+    sharing: {
+      shareViewAsImage: async (viewRef) => {
+        const link = document.createElement('a');
+        link.href = await captureRef(viewRef, { format: 'png', result: 'data-uri' });
+        link.download = 'ttobak.png';
+        link.click();
+      },
+    },
+  };
+}
+
+function createMemoryAudioCache(): AudioCache {
+  const entries = new Map<string, AudioUris>();
+
+  return {
+    get: (text, voice) => Promise.resolve(entries.get(`${voice}:${text}`) ?? null),
+    set: (text, voice, { mimeType, normalAudioBase64, slowAudioBase64 }) => {
+      const uris = {
+        normal: `data:${mimeType};base64,${normalAudioBase64}`,
+        slow: `data:${mimeType};base64,${slowAudioBase64}`,
+      };
+      entries.set(`${voice}:${text}`, uris);
+      return Promise.resolve(uris);
+    },
+    clear: () => Promise.resolve(entries.clear()),
+  };
+}
+
+function createBrowserPermissions(permissions: Permissions): Permissions {
+  return {
+    // In a browser, expo-audio shows the prompt when it is only asked for the status.
+    getStatus: async (name) => {
+      if (name === 'notifications') return 'granted';
+      const { state } = await navigator.permissions.query({ name });
+      return state === 'prompt' ? 'undetermined' : state;
+    },
+    request: async (name) => (name === 'notifications' ? 'granted' : permissions.request(name)),
+    openSettings: () => {
+      window.alert(
+        'A phone opens Settings here. In a browser, use the site settings, then reload.',
+      );
+      return Promise.resolve();
+    },
+  };
+}
