@@ -1,0 +1,35 @@
+import { userDocumentSchema } from '@ttobak/api';
+import { z } from 'zod';
+
+import { getDeviceLanguage } from './language';
+
+export const TEXT_SIZES = ['small', 'medium', 'large'] as const;
+export type TextSize = (typeof TEXT_SIZES)[number];
+
+const reminderTimeSchema = z.object({
+  hour: z.int().min(0).max(23),
+  minute: z.int().min(0).max(59),
+});
+export type ReminderTime = z.infer<typeof reminderTimeSchema>;
+
+export const preferencesSchema = userDocumentSchema.extend({
+  textSize: z.enum(TEXT_SIZES),
+  isRomanizationShown: z.boolean(),
+  isHapticsEnabled: z.boolean(),
+  reminderTime: reminderTimeSchema.nullable(),
+});
+export type Preferences = z.infer<typeof preferencesSchema>;
+
+export function createDefaultPreferences(languageTags: string[]): Preferences {
+  const language = getDeviceLanguage(languageTags);
+  return {
+    uiLang: language,
+    nativeLang: language,
+    voice: 'female',
+    theme: 'system',
+    textSize: 'medium',
+    isRomanizationShown: true,
+    isHapticsEnabled: true,
+    reminderTime: null,
+  };
+}

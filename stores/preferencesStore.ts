@@ -1,0 +1,106 @@
+import { userDocumentSchema } from '@ttobak/api';
+import { attemptAsync } from 'es-toolkit';
+import { z } from 'zod';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import {
+  createDefaultPreferences,
+  type Preferences,
+  preferencesSchema,
+} from '../domain/preferences';
+import type { Services } from '../services/types';
+import type { RecordStorage } from './storage/recordStorage';
+
+const RECORD_NAME = 'preferences';
+
+const recordSchema = z.object({
+  preferences: preferencesSchema,
+  /** The operation on `users/{uid}` that has not succeeded yet. */
+  pendingSync: z.enum(['download', 'upload', 'delete']).nullable(),
+});
+type PreferencesRecord = z.infer<typeof recordSchema>;
+
+export interface PreferencesState extends Preferences {
+  /** Applies `changes` at once. If the write fails, reverts them and rejects. */
+  updatePreferences: (changes: Partial<Preferences>) => Promise<void>;
+}
+
+function createDefaultRecord(
+  { locale }: Services,
+  pendingSync: PreferencesRecord['pendingSync'],
+): PreferencesRecord {
+  return { preferences: createDefaultPreferences(locale.getLanguageTags()), pendingSync };
+}
+
+/** Makes the next preferences store on `storage` delete `users/{uid}`, as soon as it is online. */
+export function scheduleUserDocumentDeletion(
+  services: Services,
+  storage: RecordStorage,
+): Promise<void> {
+  return storage.write(RECORD_NAME, createDefaultRecord(services, 'delete'));
+}
+
+/** `uid` is null for the guest, whose preferences never leave the device. */
+export async function createPreferencesStore(
+  services: Services,
+  storage: RecordStorage,
+  uid: string | null,
+): Promise<StoreApi<PreferencesState>> {
+  const { userDocuments } = services;
+  let record =
+    (await storage.read(RECORD_NAME, recordSchema)) ?? createDefaultRecord(services, 'download');
+
+  async function saveRecord(updated: PreferencesRecord): Promise<void> {
+    await storage.write(RECORD_NAME, updated);
+    record = updated;
+  }
+
+  /** Resolves with the downloaded preferences, if there are any. */
+  async function runPendingSync(ownerUid: string): Promise<Partial<Preferences> | null> {
+    const { pendingSync, preferences } = record;
+    if (pendingSync === 'download') return userDocuments.get(ownerUid);
+    if (pendingSync === 'delete') await userDocuments.delete(ownerUid);
+    else await userDocuments.set(ownerUid, userDocumentSchema.parse(preferences));
+    return null;
+  }
+
+  /** After a failure, `pendingSync` stays set for the next launch or change. */
+  function syncInBackground(): void {
+    if (uid === null || record.pendingSync === null) return;
+    const syncedRecord = record;
+    void attemptAsync(async () => {
+      const downloaded = await runPendingSync(uid);
+      await storage.runExclusive(async () => {
+        // A change made in the meantime takes precedence, and has its own upload.
+        if (record !== syncedRecord) return;
+        await saveRecord({
+          preferences: { ...record.preferences, ...downloaded },
+          pendingSync: null,
+        });
+        if (downloaded) store.setState(downloaded);
+      });
+    });
+  }
+
+  const store = createStore<PreferencesState>((set) => ({
+    ...record.preferences,
+
+    updatePreferences: async (changes) => {
+      set(changes);
+      await storage.runExclusive(async () => {
+        try {
+          await saveRecord({
+            preferences: { ...record.preferences, ...changes },
+            pendingSync: 'upload',
+          });
+          syncInBackground();
+        } finally {
+          set(record.preferences);
+        }
+      });
+    },
+  }));
+
+  syncInBackground();
+  return store;
+}

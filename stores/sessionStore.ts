@@ -1,0 +1,177 @@
+import { Mutex } from 'async-mutex';
+import { attemptAsync } from 'es-toolkit';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { AuthUser, Services } from '../services/types';
+import { createStores, type Stores } from './createStores';
+import { scheduleUserDocumentDeletion } from './preferencesStore';
+import { createDeviceRecord } from './storage/deviceRecord';
+import {
+  createProfileStorage,
+  deleteProfile,
+  GUEST_PROFILE_ID,
+  hasProgress,
+  transferGuestProfile,
+} from './storage/profiles';
+
+export interface SessionState {
+  status: 'loading' | 'failed' | 'signedOut' | 'active';
+  /** Null for the guest. */
+  user: AuthUser | null;
+  /** Null unless `status` is `active`. */
+  stores: Stores | null;
+  /** Changes whenever `stores` is replaced. */
+  storesKey: string;
+  /** Empty until `restoreSession` succeeds. */
+  installId: string;
+  /** Never rejects: a failure sets `status` to `failed`, and another call retries. */
+  restoreSession: () => Promise<void>;
+  continueAsGuest: () => Promise<void>;
+  /** Rejects when sign-in is refused. */
+  signInWithGoogle: () => Promise<'signedIn' | 'cancelled'>;
+  signOut: () => Promise<void>;
+  /** Leaves the profile active, but not onboarded. */
+  deleteData: () => Promise<void>;
+  /** Deletes nothing on the device unless the server succeeds. Ends signed out. */
+  deleteAccount: () => Promise<void>;
+}
+
+function getProfileId(user: AuthUser | null): string {
+  return user?.uid ?? GUEST_PROFILE_ID;
+}
+
+export function createSessionStore(services: Services): StoreApi<SessionState> {
+  const { api, audioCache, auth, ids, notifications, recorder } = services;
+  const device = createDeviceRecord(services);
+  const mutex = new Mutex();
+
+  return createStore<SessionState>((set, get) => {
+    function deactivateSession(status: 'loading' | 'failed' | 'signedOut'): void {
+      set({ status, user: null, stores: null, storesKey: status });
+    }
+
+    async function closeStores(): Promise<void> {
+      await get().stores?.close();
+    }
+
+    async function openProfile(user: AuthUser | null): Promise<void> {
+      await closeStores();
+      try {
+        const { installId } = await device.read();
+        const stores = await createStores(services, getProfileId(user), installId);
+        set({ status: 'active', user, stores, storesKey: ids.createUuid(), installId });
+      } catch (error) {
+        deactivateSession('failed');
+        throw error;
+      }
+    }
+
+    /** Transfers an active guest's profile to `uid`, unless that account has its own progress. */
+    async function endGuestSession(uid: string): Promise<void> {
+      const { isGuestActive, transferUid } = await device.read();
+      if (!isGuestActive && transferUid !== uid) return;
+      await closeStores();
+      if (transferUid === uid || !(await hasProgress(services, uid))) {
+        await device.update({ transferUid: uid });
+        await transferGuestProfile(services, uid);
+      }
+      await device.update({ isGuestActive: false, transferUid: null });
+    }
+
+    /** If the transfer fails, the learner remains the guest and can sign in again. */
+    async function openAccount(user: AuthUser): Promise<void> {
+      try {
+        await endGuestSession(user.uid);
+      } catch (error) {
+        await openProfile(null);
+        await auth.signOut();
+        throw error;
+      }
+      await openProfile(user);
+    }
+
+    async function deleteLocalData(): Promise<void> {
+      await closeStores();
+      await Promise.all([
+        recorder.deleteAllFiles(),
+        audioCache.clear(),
+        notifications.replaceReminders([]),
+      ]);
+      await deleteProfile(services, getProfileId(get().user));
+    }
+
+    async function restoreSession(): Promise<void> {
+      await closeStores();
+      deactivateSession('loading');
+      // A file that cannot be deleted must not block the launch. The next launch retries.
+      await attemptAsync(() => recorder.deleteAllFiles());
+      try {
+        const [{ installId, isGuestActive }, user] = await Promise.all([
+          device.read(),
+          auth.getCurrentUser(),
+        ]);
+        set({ installId });
+        if (user) await openAccount(user);
+        else if (isGuestActive) await openProfile(null);
+        else deactivateSession('signedOut');
+      } catch {
+        deactivateSession('failed');
+      }
+    }
+
+    async function continueAsGuest(): Promise<void> {
+      await device.update({ isGuestActive: true });
+      await openProfile(null);
+    }
+
+    async function signInWithGoogle(): Promise<'signedIn' | 'cancelled'> {
+      const user = await auth.signInWithGoogle();
+      if (!user) return 'cancelled';
+      await mutex.runExclusive(() => openAccount(user));
+      return 'signedIn';
+    }
+
+    async function signOut(): Promise<void> {
+      await notifications.replaceReminders([]);
+      if (get().user) await auth.signOut();
+      else await device.update({ isGuestActive: false });
+      await closeStores();
+      deactivateSession('signedOut');
+    }
+
+    async function deleteData(): Promise<void> {
+      const { user } = get();
+      try {
+        await deleteLocalData();
+        if (user)
+          await scheduleUserDocumentDeletion(services, createProfileStorage(services, user.uid));
+      } finally {
+        await openProfile(user);
+      }
+    }
+
+    async function deleteAccount(): Promise<void> {
+      await api.deleteAccount();
+      try {
+        await deleteLocalData();
+      } finally {
+        deactivateSession('signedOut');
+        await auth.signOut();
+      }
+    }
+
+    return {
+      status: 'loading',
+      user: null,
+      stores: null,
+      storesKey: 'loading',
+      installId: '',
+      restoreSession: () => mutex.runExclusive(restoreSession),
+      continueAsGuest: () => mutex.runExclusive(continueAsGuest),
+      signInWithGoogle,
+      signOut: () => mutex.runExclusive(signOut),
+      deleteData: () => mutex.runExclusive(deleteData),
+      deleteAccount: () => mutex.runExclusive(deleteAccount),
+    };
+  });
+}

@@ -1,0 +1,38 @@
+import { z } from 'zod';
+
+import type { Services } from '../../services/types';
+import { createRecordStorage } from './recordStorage';
+
+const RECORD_NAME = 'device';
+
+const deviceStateSchema = z.object({
+  installId: z.uuid(),
+  isGuestActive: z.boolean(),
+  /** The account to which the guest's profile is being transferred. */
+  transferUid: z.string().nullable(),
+});
+type DeviceState = z.infer<typeof deviceStateSchema>;
+
+/** The state that belongs to the installation, and to no profile. */
+export interface DeviceRecord {
+  /** Creates the record on first use. */
+  read: () => Promise<DeviceState>;
+  update: (changes: Partial<DeviceState>) => Promise<void>;
+}
+
+export function createDeviceRecord(services: Services): DeviceRecord {
+  const storage = createRecordStorage(services, 'ttobak/');
+
+  async function readState(): Promise<DeviceState> {
+    const storedState = await storage.read(RECORD_NAME, deviceStateSchema);
+    if (storedState) return storedState;
+    const state = { installId: services.ids.createUuid(), isGuestActive: false, transferUid: null };
+    await storage.write(RECORD_NAME, state);
+    return state;
+  }
+
+  return {
+    read: readState,
+    update: async (changes) => storage.write(RECORD_NAME, { ...(await readState()), ...changes }),
+  };
+}
