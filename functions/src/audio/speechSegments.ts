@@ -1,0 +1,80 @@
+import { getDurationMs, getSampleCount, sliceSamples } from './duration';
+import { getPercentile, measureLevels } from './levels';
+
+const FRAME_MS = 10;
+/** Longer than the closure of a tense or aspirated stop. */
+const MIN_PAUSE_MS = 250;
+/** An isolated sound with less active time is a click, such as the tap on the record button. */
+const MIN_SPEECH_MS = 70;
+
+const MIN_SPEECH_LEVEL_DB = -60;
+const MIN_LEVEL_OVER_NOISE_DB = 8;
+const MAX_LEVEL_UNDER_PEAK_DB = 35;
+/** A sound that never varies is background noise under this level, and a held vowel over it. */
+const MIN_STEADY_SPEECH_LEVEL_DB = -30;
+
+/** The silence kept on each side of a segment by `shortenSilences`. */
+const KEPT_SILENCE_MS = 500;
+
+/** Speech without a pause in it. */
+export interface SpeechSegment {
+  startMs: number;
+  endMs: number;
+}
+
+export interface Recording {
+  samples: Float32Array;
+  segments: SpeechSegment[];
+}
+
+function getSpeechThresholdDb(levels: Float32Array): number {
+  const peakDb = Math.max(...levels);
+  // Recorders and codecs add digital silence, which says nothing about the room's noise.
+  const noiseDb = getPercentile(
+    levels.filter((level) => level > -100),
+    0.05,
+  );
+  const overNoiseDb = noiseDb + MIN_LEVEL_OVER_NOISE_DB;
+  if (!(peakDb > overNoiseDb)) return MIN_STEADY_SPEECH_LEVEL_DB;
+  return Math.max(MIN_SPEECH_LEVEL_DB, overNoiseDb, peakDb - MAX_LEVEL_UNDER_PEAK_DB);
+}
+
+/** Finds speech by its level. Returns no segments for a silent recording. */
+export function detectSpeechSegments(samples: Float32Array): SpeechSegment[] {
+  const levels = measureLevels(samples, FRAME_MS, FRAME_MS);
+  const thresholdDb = getSpeechThresholdDb(levels);
+  const candidates: (SpeechSegment & { activeMs: number })[] = [];
+  levels.forEach((level, frameIndex) => {
+    if (level < thresholdDb) return;
+    const startMs = frameIndex * FRAME_MS;
+    const current = candidates.at(-1);
+    if (current && startMs - current.endMs < MIN_PAUSE_MS) {
+      current.endMs = startMs + FRAME_MS;
+      current.activeMs += FRAME_MS;
+    } else {
+      candidates.push({ startMs, endMs: startMs + FRAME_MS, activeMs: FRAME_MS });
+    }
+  });
+  return candidates
+    .filter(({ activeMs }) => activeMs >= MIN_SPEECH_MS)
+    .map(({ startMs, endMs }) => ({ startMs, endMs }));
+}
+
+/** Removes the middle of long silences, because the speech service stops listening at one. */
+export function shortenSilences({ samples, segments }: Recording): Recording {
+  const keptSamples = new Float32Array(samples.length);
+  let previousEndMs = 0;
+  let removedMs = 0;
+  const keptSegments = segments.map((segment) => {
+    const startMs = Math.max(previousEndMs, segment.startMs - KEPT_SILENCE_MS);
+    const endMs = Math.min(getDurationMs(samples), segment.endMs + KEPT_SILENCE_MS);
+    removedMs += startMs - previousEndMs;
+    previousEndMs = endMs;
+    keptSamples.set(sliceSamples(samples, startMs, endMs), getSampleCount(startMs - removedMs));
+    return { startMs: segment.startMs - removedMs, endMs: segment.endMs - removedMs };
+  });
+  return {
+    samples: sliceSamples(keptSamples, 0, previousEndMs - removedMs),
+    segments: keptSegments,
+  };
+}

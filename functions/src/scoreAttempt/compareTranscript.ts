@@ -1,0 +1,111 @@
+import type { Phoneme, TextAnalysis } from '@ttobak/korean';
+
+import { type AlignedPhoneme, alignPhonemes } from './alignPhonemes';
+import { isSameSound } from './phoneticDistance';
+import { pronounceTranscript, type RecognizedPhoneme } from './pronounceTranscript';
+import type { Replacement } from './replacements';
+
+/** An added vowel can bring a consonant with it: 밥 as 밥프. */
+const MAX_ADDED_PHONEME_COUNT = 2;
+
+/** How the transcript differs from the expected pronunciation at one phoneme. */
+export type TranscriptFinding =
+  | { kind: 'substitution' | 'addedVowel'; recognizedJamo: string }
+  | {
+      kind:
+        | 'match'
+        /** Part of an accepted variant. */
+        | 'variant'
+        | 'omission'
+        /** ㄹ between vowels held as [l]: 머리 as 멀리. */
+        | 'lateralization'
+        /** A consonant added to this vowel's syllable: 아 as 하 or 안. */
+        | 'addedConsonant'
+        /** Most of the word's phonemes differ, so no single one is at fault. */
+        | 'differentWord'
+        | 'missingWord';
+    };
+
+/** True for a filler, a repeated word or unscored text that was read aloud. */
+function isOtherSpeech(extra: RecognizedPhoneme[]): boolean {
+  return extra.length > MAX_ADDED_PHONEME_COUNT || extra.some(({ isFirstVowel }) => isFirstVowel);
+}
+
+function isLonePhoneme(extra: RecognizedPhoneme[], position: Phoneme['position']): boolean {
+  return extra.length === 1 && extra[0].position === position;
+}
+
+/** True when `final` only lengthens the consonant after it: 아빠 as 압빠, 어머니 as 엄머니. */
+function isGemination(final: RecognizedPhoneme, next: Phoneme | undefined): boolean {
+  const hasLongClosure = next?.patternTags.some((tag) => tag === 'tense' || tag === 'aspirated');
+  return final.jamo === next?.jamo || ('ㄱㄷㅂ'.includes(final.jamo) && hasLongClosure === true);
+}
+
+function findVowelAddition(
+  { extraBefore, extraAfter }: AlignedPhoneme,
+  next: Phoneme | undefined,
+): TranscriptFinding {
+  if (isLonePhoneme(extraAfter, 'medial') && !isOtherSpeech(extraAfter)) {
+    return { kind: 'addedVowel', recognizedJamo: extraAfter[0].jamo };
+  }
+  const hasAddedFinal = isLonePhoneme(extraAfter, 'final') && !isGemination(extraAfter[0], next);
+  return {
+    kind: hasAddedFinal || isLonePhoneme(extraBefore, 'initial') ? 'addedConsonant' : 'match',
+  };
+}
+
+function comparePhoneme(
+  expected: Phoneme,
+  aligned: AlignedPhoneme,
+  next: Phoneme | undefined,
+): TranscriptFinding {
+  const { recognized, extraBefore, extraAfter } = aligned;
+  if (recognized === 'variant') return { kind: 'variant' };
+  if (recognized === 'omitted') return { kind: 'omission' };
+  const substitution: TranscriptFinding | null = isSameSound(expected.jamo, recognized.jamo)
+    ? null
+    : { kind: 'substitution', recognizedJamo: recognized.jamo };
+  if (expected.position === 'medial') return substitution ?? findVowelAddition(aligned, next);
+
+  // Other speech triggers sound changes in the consonant beside it: 밥 밥 is [밥 빱].
+  if (isOtherSpeech(extraBefore) || isOtherSpeech(extraAfter)) return { kind: 'match' };
+  const addedVowel = extraAfter.find(({ position }) => position === 'medial');
+  if (expected.position === 'final' && addedVowel) {
+    return { kind: 'addedVowel', recognizedJamo: addedVowel.jamo };
+  }
+  const isLateralized = expected.jamo === 'ㄹ' && extraBefore.at(-1)?.jamo === 'ㄹ';
+  return substitution ?? { kind: isLateralized ? 'lateralization' : 'match' };
+}
+
+/** Replaces the findings that concern a whole word rather than its phonemes. */
+function generalizeWordFindings(findings: TranscriptFinding[]): TranscriptFinding[] {
+  // A variant can drop a consonant, so it also fits a word that was not read.
+  const requiredFindings = findings.filter(({ kind }) => kind !== 'variant');
+  const isMissing =
+    requiredFindings.length > 0 && requiredFindings.every(({ kind }) => kind === 'omission');
+  if (isMissing) return findings.map(() => ({ kind: 'missingWord' }));
+  const substitutionCount = findings.filter(({ kind }) => kind === 'substitution').length;
+  if (substitutionCount <= Math.max(1, findings.length / 2)) return findings;
+  return findings.map((finding) =>
+    finding.kind === 'substitution' ? { kind: 'differentWord' } : finding,
+  );
+}
+
+/** One finding for each of `analysis.phonemes`, or null when `transcript` has no Hangul. */
+export function compareTranscript(
+  analysis: TextAnalysis,
+  transcript: string,
+  replacements: Replacement[],
+): TranscriptFinding[] | null {
+  const { phonemes, syllables } = analysis;
+  const recognized = pronounceTranscript(transcript, analysis);
+  if (recognized.length === 0) return null;
+  const findings = alignPhonemes(analysis, recognized, replacements).map((aligned, index) =>
+    comparePhoneme(phonemes[index], aligned, phonemes.at(index + 1)),
+  );
+  const findingsByWord = Map.groupBy(
+    findings,
+    (_, index) => syllables[phonemes[index].syllableIndex].wordIndex,
+  );
+  return [...findingsByWord.values()].flatMap(generalizeWordFindings);
+}
