@@ -1,4 +1,4 @@
-import { CHALLENGE_SENTENCE_COUNT } from '@ttobak/api';
+import { CHALLENGE_SENTENCE_COUNT, type DailySentencesRequest } from '@ttobak/api';
 import type { Pattern } from '@ttobak/korean';
 import { takeRight, union } from 'es-toolkit';
 
@@ -15,19 +15,27 @@ const CHALLENGE_PATTERN_COUNT = 2;
 const RETAINED_CHALLENGE_COUNT = 14;
 const RETAINED_COMPLETION_COUNT = 60;
 
+export type SentenceCriteria = Omit<DailySentencesRequest, 'installId'>;
+
 /** Returns null while the sentences for `date` are still being generated. */
 export function getChallenge(progress: Progress, date: string): DailyChallenge | null {
   return progress.challenges.find((challenge) => challenge.date === date) ?? null;
 }
 
 /** Returns null before diagnosis. */
-export function getChallengePatterns(progress: Progress): Pattern[] | null {
+function getChallengePatterns(progress: Progress): Pattern[] | null {
   return getDiagnosedPatterns(progress)?.slice(0, CHALLENGE_PATTERN_COUNT) ?? null;
 }
 
 /** Oldest first. */
-export function listRecentSentenceIds(progress: Progress): string[] {
+function listRecentSentenceIds(progress: Progress): string[] {
   return progress.challenges.flatMap(({ items }) => items.map(({ id }) => id));
+}
+
+/** Returns null before diagnosis, when no sentences are generated. */
+export function getSentenceCriteria(progress: Progress, date: string): SentenceCriteria | null {
+  const patterns = getChallengePatterns(progress);
+  return patterns && { patterns, date, excludedSentenceIds: listRecentSentenceIds(progress) };
 }
 
 /** Selects from the current course day before diagnosis, and from the bundled set after it. */

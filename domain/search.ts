@@ -1,11 +1,16 @@
 import { MAX_TEXT_LENGTH } from '@ttobak/api';
-import { INITIALS, MEDIALS, normalizeText, type PhonemePosition } from '@ttobak/korean';
+import {
+  INITIALS,
+  isHangulSyllable,
+  MEDIALS,
+  normalizeText,
+  type PhonemePosition,
+} from '@ttobak/korean';
 import { uniq } from 'es-toolkit';
 
 import type { Progress } from './progress';
 
 const MAX_RECENT_SEARCH_COUNT = 8;
-const HANGUL_SYLLABLE = /[가-힣]/;
 
 export type SearchResult =
   | { kind: 'text'; text: string }
@@ -16,15 +21,16 @@ export type SearchResult =
 function getJamoPosition(text: string): PhonemePosition | null {
   // An initial ㅇ is silent, so its only sound is the final.
   if (text === 'ㅇ') return 'final';
-  if (INITIALS.some((jamo) => jamo === text)) return 'initial';
-  if (MEDIALS.some((jamo) => jamo === text)) return 'medial';
+  if (INITIALS.includes(text)) return 'initial';
+  if (MEDIALS.includes(text)) return 'medial';
   return null;
 }
 
 export function parseSearch(input: string): SearchResult {
   const text = normalizeText(input);
-  if ([...text].length > MAX_TEXT_LENGTH) return { kind: 'error', error: 'tooLong' };
-  if (HANGUL_SYLLABLE.test(text)) return { kind: 'text', text };
+  const characters = [...text];
+  if (characters.length > MAX_TEXT_LENGTH) return { kind: 'error', error: 'tooLong' };
+  if (characters.some(isHangulSyllable)) return { kind: 'text', text };
   const position = getJamoPosition(text);
   return position ? { kind: 'jamo', jamo: text, position } : { kind: 'error', error: 'noHangul' };
 }

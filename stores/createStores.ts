@@ -4,6 +4,7 @@ import type { Services } from '../services/types';
 import { createEntitlementStore, type EntitlementState } from './entitlementStore';
 import { createPreferencesStore, type PreferencesState } from './preferencesStore';
 import { createProgressStore, type ProgressState } from './progressStore';
+import { requestDailySentences } from './requestDailySentences';
 import { createProfileStorage, GUEST_PROFILE_ID } from './storage/profiles';
 
 export interface Stores {
@@ -26,8 +27,8 @@ export async function createStores(
   const [progress, entitlement] = await Promise.all([
     createProgressStore(services, {
       storage,
-      installId,
       getNativeLang: () => preferences.getState().nativeLang,
+      generateSentences: (criteria) => requestDailySentences(services, { ...criteria, installId }),
     }),
     createEntitlementStore(services, storage, uid),
   ]);

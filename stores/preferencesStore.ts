@@ -1,4 +1,5 @@
 import { userDocumentSchema } from '@ttobak/api';
+import { Mutex } from 'async-mutex';
 import { attemptAsync } from 'es-toolkit';
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
@@ -19,16 +20,14 @@ const recordSchema = z.object({
   pendingSync: z.enum(['download', 'upload', 'delete']).nullable(),
 });
 type PreferencesRecord = z.infer<typeof recordSchema>;
+type PendingSync = PreferencesRecord['pendingSync'];
 
 export interface PreferencesState extends Preferences {
   /** Applies `changes` at once. If the write fails, reverts them and rejects. */
   updatePreferences: (changes: Partial<Preferences>) => Promise<void>;
 }
 
-function createDefaultRecord(
-  { locale }: Services,
-  pendingSync: PreferencesRecord['pendingSync'],
-): PreferencesRecord {
+function createDefaultRecord({ locale }: Services, pendingSync: PendingSync): PreferencesRecord {
   return { preferences: createDefaultPreferences(locale.getLanguageTags()), pendingSync };
 }
 
@@ -47,16 +46,26 @@ export async function createPreferencesStore(
   uid: string | null,
 ): Promise<StoreApi<PreferencesState>> {
   const { userDocuments } = services;
+  const syncMutex = new Mutex();
   let record =
     (await storage.read(RECORD_NAME, recordSchema)) ?? createDefaultRecord(services, 'download');
+  let unsavedUpdateCount = 0;
 
-  async function saveRecord(updated: PreferencesRecord): Promise<void> {
+  async function saveChanges(
+    changes: Partial<Preferences> | null,
+    pendingSync: PendingSync,
+  ): Promise<void> {
+    const updated = { preferences: { ...record.preferences, ...changes }, pendingSync };
     await storage.write(RECORD_NAME, updated);
     record = updated;
   }
 
+  function publishSavedPreferences(): void {
+    if (unsavedUpdateCount === 0) store.setState(record.preferences);
+  }
+
   /** Resolves with the downloaded preferences, if there are any. */
-  async function runPendingSync(ownerUid: string): Promise<Partial<Preferences> | null> {
+  async function sendPendingRequest(ownerUid: string): Promise<Partial<Preferences> | null> {
     const { pendingSync, preferences } = record;
     if (pendingSync === 'download') return userDocuments.get(ownerUid);
     if (pendingSync === 'delete') await userDocuments.delete(ownerUid);
@@ -64,22 +73,21 @@ export async function createPreferencesStore(
     return null;
   }
 
+  async function syncUserDocument(): Promise<void> {
+    if (uid === null || record.pendingSync === null || storage.isClosed()) return;
+    const sentRecord = record;
+    const downloaded = await sendPendingRequest(uid);
+    await storage.runExclusive(async () => {
+      // A change made in the meantime takes precedence, and has its own upload.
+      if (record !== sentRecord) return;
+      await saveChanges(downloaded, null);
+      publishSavedPreferences();
+    });
+  }
+
   /** After a failure, `pendingSync` stays set for the next launch or change. */
   function syncInBackground(): void {
-    if (uid === null || record.pendingSync === null) return;
-    const syncedRecord = record;
-    void attemptAsync(async () => {
-      const downloaded = await runPendingSync(uid);
-      await storage.runExclusive(async () => {
-        // A change made in the meantime takes precedence, and has its own upload.
-        if (record !== syncedRecord) return;
-        await saveRecord({
-          preferences: { ...record.preferences, ...downloaded },
-          pendingSync: null,
-        });
-        if (downloaded) store.setState(downloaded);
-      });
-    });
+    void attemptAsync(() => syncMutex.runExclusive(syncUserDocument));
   }
 
   const store = createStore<PreferencesState>((set) => ({
@@ -87,17 +95,14 @@ export async function createPreferencesStore(
 
     updatePreferences: async (changes) => {
       set(changes);
-      await storage.runExclusive(async () => {
-        try {
-          await saveRecord({
-            preferences: { ...record.preferences, ...changes },
-            pendingSync: 'upload',
-          });
-          syncInBackground();
-        } finally {
-          set(record.preferences);
-        }
-      });
+      unsavedUpdateCount += 1;
+      try {
+        await storage.runExclusive(() => saveChanges(changes, 'upload'));
+      } finally {
+        unsavedUpdateCount -= 1;
+        publishSavedPreferences();
+      }
+      syncInBackground();
     },
   }));
 

@@ -1,10 +1,15 @@
-import type { AttemptScore, Language } from '@ttobak/api';
+import type { AttemptScore, Language, Sentence } from '@ttobak/api';
 import { Mutex } from 'async-mutex';
 import { union } from 'es-toolkit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { type AttemptOutcome, getAttemptOutcome } from '../domain/attempts';
-import { getChallenge } from '../domain/challenge';
+import {
+  getChallenge,
+  getSentenceCriteria,
+  selectBundledSentences,
+  type SentenceCriteria,
+} from '../domain/challenge';
 import type {
   Attempt,
   GameId,
@@ -16,8 +21,8 @@ import type {
 import { type GameOutcome, getGameOutcome } from '../domain/gameResults';
 import type { Progress } from '../domain/progress';
 import { addRecentSearch } from '../domain/search';
+import { toPracticeItem } from '../domain/units';
 import type { Services } from '../services/types';
-import { fetchChallengeItems } from './fetchChallengeItems';
 import { openProgressRepository } from './storage/progressRepository';
 import type { RecordStorage } from './storage/recordStorage';
 
@@ -46,15 +51,15 @@ export interface ProgressState {
 
 interface ProgressStoreOptions {
   storage: RecordStorage;
-  installId: string;
   getNativeLang: () => Language;
+  /** Resolves with null on a failure. */
+  generateSentences: (criteria: SentenceCriteria) => Promise<Sentence[] | null>;
 }
 
 export async function createProgressStore(
-  services: Services,
-  { storage, installId, getNativeLang }: ProgressStoreOptions,
+  { clock, ids }: Pick<Services, 'clock' | 'ids'>,
+  { storage, getNativeLang, generateSentences }: ProgressStoreOptions,
 ): Promise<StoreApi<ProgressState>> {
-  const { clock, ids } = services;
   const repository = await openProgressRepository(storage);
   const { getProgress } = repository;
   const challengeMutex = new Mutex();
@@ -94,7 +99,10 @@ export async function createProgressStore(
     return challengeMutex.runExclusive(async () => {
       const progress = getProgress();
       if (progress.currentDate !== date || getChallenge(progress, date)) return;
-      const items = await fetchChallengeItems(services, { progress, date, installId });
+      const criteria = getSentenceCriteria(progress, date);
+      const generatedSentences = criteria && (await generateSentences(criteria));
+      const sentences = generatedSentences ?? selectBundledSentences(progress, date);
+      const items = sentences.map((sentence) => toPracticeItem(sentence, 'challenge'));
       await runTransaction(() =>
         repository.appendEvent({ type: 'challengeCreation', date, items }),
       );

@@ -1,7 +1,6 @@
 import { z } from 'zod';
 
-import type { Services } from '../../services/types';
-import { createRecordStorage } from './recordStorage';
+import { createRecordStorage, type StorageServices } from './recordStorage';
 
 const RECORD_NAME = 'device';
 
@@ -20,7 +19,7 @@ export interface DeviceRecord {
   update: (changes: Partial<DeviceState>) => Promise<void>;
 }
 
-export function createDeviceRecord(services: Services): DeviceRecord {
+export function createDeviceRecord(services: StorageServices): DeviceRecord {
   const storage = createRecordStorage(services, 'ttobak/');
 
   async function readState(): Promise<DeviceState> {

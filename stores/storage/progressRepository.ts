@@ -65,6 +65,8 @@ export async function openProgressRepository(storage: RecordStorage): Promise<Pr
 
   /** Both copies name `logDate` before its log grows, so either one finds the later entries. */
   async function switchLogDate(logDate: string): Promise<void> {
+    // The read makes the write back up an unreadable value.
+    await storage.read(PREVIOUS_AGGREGATES, aggregatesSchema);
     await storage.write(PREVIOUS_AGGREGATES, { ...aggregates, logDate });
     await saveAggregates({ ...aggregates, logDate });
   }

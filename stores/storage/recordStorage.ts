@@ -7,6 +7,8 @@ import type { Services } from '../../services/types';
 const FORMAT_VERSION = 1;
 const envelopeSchema = z.object({ version: z.literal(FORMAT_VERSION), data: z.unknown() });
 
+export type StorageServices = Pick<Services, 'storage' | 'ids'>;
+
 /** Versioned, validated JSON records under one key prefix. */
 export interface RecordStorage {
   /** Resolves with undefined for a missing record, and with null for an unreadable one. */
@@ -18,14 +20,15 @@ export interface RecordStorage {
   runExclusive: <Result>(task: () => Promise<Result>) => Promise<Result | undefined>;
   /** Resolves once the tasks that are already queued have finished. */
   close: () => Promise<void>;
+  isClosed: () => boolean;
 }
 
-export async function listKeys({ storage }: Services, prefix: string): Promise<string[]> {
+export async function listKeys({ storage }: StorageServices, prefix: string): Promise<string[]> {
   const keys = await storage.getAllKeys();
   return keys.filter((key) => key.startsWith(prefix));
 }
 
-export function createRecordStorage(services: Services, prefix: string): RecordStorage {
+export function createRecordStorage(services: StorageServices, prefix: string): RecordStorage {
   const { storage, ids } = services;
   const mutex = new Mutex();
   const unreadableValues = new Map<string, string>();
@@ -62,5 +65,7 @@ export function createRecordStorage(services: Services, prefix: string): RecordS
       mutex.runExclusive(() => {
         isClosed = true;
       }),
+
+    isClosed: () => isClosed,
   };
 }
