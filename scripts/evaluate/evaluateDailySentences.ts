@@ -59,7 +59,7 @@ function measureCandidates(): Measurement[] {
     ...PATTERNS.map((pattern) =>
       measureCount(
         `Sentences rich in ${pattern}`,
-        candidates.filter((candidate) => isRichIn(candidate, pattern)).length,
+        candidates.filter((candidate) => isRichIn(candidate.getSoundCounts(), pattern)).length,
         MIN_RICH_SENTENCE_COUNT,
       ),
     ),
@@ -77,18 +77,16 @@ function measureDensity(
     .flatMap(({ dailySets }) => dailySets)
     .map((set) => set.map(({ text }) => countSounds(text)))
     .map((set) => getDensity(set, pattern) / baseline);
-  const passCount = ratios.filter((ratio) => ratio >= MIN_DENSITY_RATIO).length;
+  const lowestRatio = Math.min(...ratios);
   const isInMostSyllables = baseline > 0.5;
   return {
     name: `Density of ${pattern} against bundled sentences (${baseline.toFixed(3)} a syllable)`,
-    value:
-      `mean ${mean(ratios).toFixed(2)}x, lowest ${Math.min(...ratios).toFixed(2)}x, ` +
-      `${passCount} of ${ratios.length} sets at ${MIN_DENSITY_RATIO}x or more`,
+    value: `mean ${mean(ratios).toFixed(2)}x, lowest ${lowestRatio.toFixed(2)}x of ${ratios.length} sets`,
     target: isInMostSyllables
       ? undefined
       : {
-          description: `mean at least ${MIN_DENSITY_RATIO}x`,
-          isMet: mean(ratios) >= MIN_DENSITY_RATIO,
+          description: `at least ${MIN_DENSITY_RATIO}x in every set`,
+          isMet: lowestRatio >= MIN_DENSITY_RATIO,
         },
   };
 }

@@ -4,7 +4,7 @@ import { mapValues, upperFirst } from 'es-toolkit';
 import { z } from 'zod';
 
 /** A frame, a slot word or a sentence. A frame marks a slot as `{dish}` or `{dish:을/를}`. */
-export interface Phrase {
+interface Phrase {
   text: string;
   translations: Translations;
 }

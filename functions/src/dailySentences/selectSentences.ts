@@ -1,20 +1,18 @@
 import { CHALLENGE_SENTENCE_COUNT } from '@ttobak/api';
 import type { Pattern } from '@ttobak/korean';
-import { uniformInt } from 'pure-rand/distribution/uniformInt';
-import type { RandomGenerator } from 'pure-rand/types/RandomGenerator';
+import { maxBy } from 'es-toolkit';
 
 import type { Candidate } from './candidates';
 import { getRichness, isRichIn } from './density';
 
-/** Richer sets score no higher, so learners get varied sentences and not only the densest. */
+/** The search stops at this richness, so learners get varied sentences and not only the densest. */
 const SUFFICIENT_RICHNESS = 1.1;
 
-/** The richness of `sentences` in the pattern that they cover least. Any set covers `vowel`. */
-function scoreSet(sentences: Candidate[], patterns: Pattern[]): number {
-  const richnesses = patterns
-    .filter((pattern) => pattern !== 'vowel')
-    .map((pattern) => getRichness(sentences, pattern));
-  return Math.min(SUFFICIENT_RICHNESS, ...richnesses);
+/** The richness of `set` in the pattern that it covers least. Any set covers `vowel`. */
+function scoreSet(set: Candidate[], patterns: Pattern[]): number {
+  const soundCounts = set.map((candidate) => candidate.getSoundCounts());
+  const sparsePatterns = patterns.filter((pattern) => pattern !== 'vowel');
+  return Math.min(...sparsePatterns.map((pattern) => getRichness(soundCounts, pattern)));
 }
 
 function isSimilar(first: Candidate, second: Candidate): boolean {
@@ -25,29 +23,32 @@ function isSimilar(first: Candidate, second: Candidate): boolean {
 }
 
 /**
- * Builds a day's set greedily: each step adds the sentence that gives the best `scoreSet`, with
- * ties broken by `random`. Each sentence is rich in one of `patterns`, and no two share a frame or
- * a slot word.
+ * Returns the first candidate that is rich in one of `patterns` and keeps `selected` rich in all of
+ * them, or else the candidate that comes closest.
  */
-export function selectSentences(
+function findNextSentence(
   candidates: Candidate[],
+  selected: Candidate[],
   patterns: Pattern[],
-  random: RandomGenerator,
-): Candidate[] {
+): Candidate | undefined {
+  const getScore = (candidate: Candidate): number => scoreSet([...selected, candidate], patterns);
+  const isSufficient = (candidate: Candidate): boolean =>
+    patterns.some((pattern) => isRichIn(candidate.getSoundCounts(), pattern)) &&
+    getScore(candidate) >= SUFFICIENT_RICHNESS;
+  return candidates.find(isSufficient) ?? maxBy(candidates, getScore);
+}
+
+/** Builds a day's set, preferring earlier `candidates`. No two share a frame or a slot word. */
+export function selectSentences(candidates: Candidate[], patterns: Pattern[]): Candidate[] {
   const selected: Candidate[] = [];
-  let remaining = candidates.filter((candidate) =>
-    patterns.some((pattern) => isRichIn(candidate, pattern)),
-  );
+  let remaining = candidates;
   while (selected.length < CHALLENGE_SENTENCE_COUNT) {
-    if (remaining.length === 0) {
+    const sentence = findNextSentence(remaining, selected, patterns);
+    if (!sentence) {
       throw new Error(
-        `Expected ${CHALLENGE_SENTENCE_COUNT} sentences for patterns [${patterns.join(', ')}], found ${selected.length}`,
+        `Expected ${CHALLENGE_SENTENCE_COUNT} dissimilar candidates, found ${selected.length}`,
       );
     }
-    const scores = remaining.map((candidate) => scoreSet([...selected, candidate], patterns));
-    const bestScore = Math.max(...scores);
-    const bestCandidates = remaining.filter((_, index) => scores[index] === bestScore);
-    const sentence = bestCandidates[uniformInt(random, 0, bestCandidates.length - 1)];
     selected.push(sentence);
     remaining = remaining.filter((candidate) => !isSimilar(candidate, sentence));
   }
