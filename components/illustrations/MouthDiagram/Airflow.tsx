@@ -15,8 +15,9 @@ const ROUTES = {
 } satisfies Record<string, Point[]>;
 
 // Relative to the centre of the gap between the lips.
-const LIGHT_PUFF_PATH = 'M35 0H22a4.5 4.5 0 1 1 4 -6.5';
-const STRONG_PUFF_PATH = 'M36 -9L22 -13a6 6 0 1 1 7 -8M35 0H7M36 9L22 13a6 6 0 1 0 7 8';
+const LIGHT_PUFF_PATH = 'M35 -2H19a5 5 0 1 1 4.5 -7M35 6H25';
+const STRONG_PUFF_PATH =
+  'M36 -12L22 -17a6.5 6.5 0 1 1 8 -8M35 -4L7 -7M35 4L7 7M36 12L22 17a6.5 6.5 0 1 0 8 8';
 const FRICTION_PATH = 'M62 0H44l-4 -5l-6 10l-6 -10l-6 10l-6 -10l-4 5';
 
 interface AirflowProps {

@@ -42,6 +42,13 @@ export function FrontLips({ posture, color = PALETTE.lips }: FrontLipsProps): Re
         strokeWidth={2}
         strokeLinejoin="round"
       />
+      <Path
+        d={`M${-outer.halfWidth} 0H${outer.halfWidth}`}
+        stroke={PALETTE.mouthInterior}
+        strokeOpacity={0.45}
+        strokeWidth={1.5}
+        strokeLinecap="round"
+      />
       <Path d={innerPath} fill={PALETTE.mouthInterior} />
       {posture.lipRounding <= MAX_ROUNDING_WITH_VISIBLE_TEETH && (
         <G clipPath={`url(#${clipId})`} fill={PALETTE.teeth}>
@@ -72,11 +79,11 @@ export function FrontLips({ posture, color = PALETTE.lips }: FrontLipsProps): Re
 
 function getOutlines({ lipOpening, lipRounding }: Posture): { inner: Outline; outer: Outline } {
   const roundness = Math.max(lipRounding, 0);
-  const halfWidth = 43 - lipRounding * 11 - roundness * 6;
+  const halfWidth = 43 - lipRounding * 11 - roundness * 2;
   const halfGap = lipOpening * 24 + roundness * 1.5;
   return {
-    inner: { halfWidth: halfWidth - 6 - roundness * 12, halfHeight: halfGap, roundness },
-    outer: { halfWidth, halfHeight: halfGap + 13 + lipRounding * 2 + roundness * 2, roundness },
+    inner: { halfWidth: halfWidth - 6 - roundness * 16, halfHeight: halfGap, roundness },
+    outer: { halfWidth, halfHeight: halfGap + 14 + lipRounding * 2, roundness: roundness / 3 },
   };
 }
 

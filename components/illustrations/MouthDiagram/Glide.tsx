@@ -6,7 +6,8 @@ import { createSpline, type Point } from './geometry';
 import { PALETTE } from './palette';
 import type { TongueContour } from './tongueContours';
 
-const ARROW_DEPTH = 12;
+/** Distance below each peak, so that the arrow stays clear of the contours. */
+const ARROW_DEPTH = 18;
 
 interface GlideProps {
   start: TongueContour;
@@ -17,7 +18,7 @@ interface GlideProps {
 export function Glide({ start, end }: GlideProps): ReactElement {
   const [startX, startY] = getPeak(start);
   const [endX, endY] = getPeak(end);
-  const arrowStart: Point = [startX, startY + ARROW_DEPTH / 2];
+  const arrowStart: Point = [startX, startY + ARROW_DEPTH];
   const arrowEnd: Point = [endX, endY + ARROW_DEPTH];
   return (
     <G>

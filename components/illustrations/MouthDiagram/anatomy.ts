@@ -85,7 +85,7 @@ export function createLowerJawPath(posture: Posture): string {
 /** The base of the tongue extends under the lower jaw, which is drawn over it. */
 export function createTonguePath(posture: Posture): string {
   const [jawX, jawY] = getJawOffset(posture);
-  return `${createSpline([[96 + jawX, 162 + jawY], ...posture.tongue, [162, 194]])}L120 196Z`;
+  return `${createSpline([[96 + jawX, 162 + jawY], ...posture.tongue, [166, 194]])}L120 196Z`;
 }
 
 /** The centre line of the airway, from the larynx to above the front of the tongue. */
