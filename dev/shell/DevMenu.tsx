@@ -1,14 +1,20 @@
 import { capitalize } from 'es-toolkit';
-import type { ReactElement } from 'react';
+import { useState, useTransition, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import { BILLING_MODES } from '../fakeBilling';
+import { loadProfileFixture, type ProfileFixtureName } from '../profileFixtures';
 import type { DevServices } from '../services/createDevServices';
 import { DevButton } from './DevButton';
 import { DevSection } from './DevSection';
 import { DevSheet } from './DevSheet';
 
 const CLOCK_STEPS_DAYS = [-1, 1, 7, 30];
+const PROFILE_FIXTURES: { name: ProfileFixtureName; label: string }[] = [
+  { name: 'new', label: 'New learner' },
+  { name: 'day7', label: 'Day 7' },
+  { name: 'day30', label: 'Day 30' },
+];
 
 interface SectionProps {
   services: DevServices;
@@ -23,6 +29,7 @@ export function DevMenu({
   return (
     <DevSheet title="Dev menu" onClose={onClose}>
       <ClockSection services={services} remountApp={remountApp} />
+      <ProfileSection services={services} remountApp={remountApp} />
       <BillingSection billing={services.billing} />
     </DevSheet>
   );
@@ -49,6 +56,38 @@ function ClockSection({ services: { clock }, remountApp }: SectionProps): ReactE
         />
       ))}
       <DevButton label="Reset" isDisabled={offsetDays === 0} onPress={() => setOffset(0)} />
+    </DevSection>
+  );
+}
+
+function ProfileSection({ services, remountApp }: SectionProps): ReactElement {
+  const [isLoading, startLoading] = useTransition();
+  const [errorMessage, setErrorMessage] = useState<string>();
+
+  async function loadFixture(name: ProfileFixtureName): Promise<void> {
+    setErrorMessage(undefined);
+    try {
+      await loadProfileFixture(services, name);
+      remountApp();
+    } catch (error) {
+      setErrorMessage(`Failed to load the fixture "${name}": ${String(error)}`);
+    }
+  }
+
+  return (
+    <DevSection
+      title="Load a profile"
+      description={isLoading ? 'Loading…' : 'Signs out and replaces the guest’s progress.'}
+      errorMessage={errorMessage}
+    >
+      {PROFILE_FIXTURES.map(({ name, label }) => (
+        <DevButton
+          key={name}
+          label={label}
+          isDisabled={isLoading}
+          onPress={() => startLoading(() => loadFixture(name))}
+        />
+      ))}
     </DevSection>
   );
 }
