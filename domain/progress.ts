@@ -95,6 +95,8 @@ export const progressSchema = z.object({
   /** By `<position>:<jamo>`. */
   sounds: z.record(z.string(), soundRecordSchema),
   weeklyPlan: weeklyPlanSchema.nullable(),
+  /** Resumed if the date returns to its week, after a time-zone or clock change. */
+  replacedPlan: weeklyPlanSchema.nullable(),
   monthReport: monthReportSchema.nullable(),
   /** Has no entry for a game that was never played. */
   gameRecords: z.partialRecord(gameIdSchema, gameRecordSchema),
@@ -126,6 +128,7 @@ export function createEmptyProgress(): Progress {
     graduationDates: {},
     sounds: {},
     weeklyPlan: null,
+    replacedPlan: null,
     monthReport: null,
     gameRecords: {},
     twisterRuns: {},

@@ -1,6 +1,6 @@
 import { sortBy, uniqBy } from 'es-toolkit';
 
-import { addCalendarDays, DAYS_PER_WEEK, getWeekStart } from './dates';
+import { addCalendarDays, getWeekStart } from './dates';
 import { getWeakPatterns } from './diagnosis';
 import {
   type Attempt,
@@ -87,20 +87,23 @@ function populateActiveStep(plan: WeeklyPlan, progress: Progress, date: string):
   return replaceStep(plan, { ...step, entries });
 }
 
-/** Next week's plan is kept as well, since travelling west can turn Monday back into Sunday. */
-export function refreshWeeklyPlan(progress: Progress, { date, nativeLang }: DayStart): Progress {
-  const weekStart = getWeekStart(date);
-  const validWeekStarts = [weekStart, addCalendarDays(weekStart, DAYS_PER_WEEK)];
-  if (progress.weeklyPlan && validWeekStarts.includes(progress.weeklyPlan.weekStart)) {
-    return progress;
-  }
+function createPlan(progress: Progress, { date, nativeLang }: DayStart): WeeklyPlan {
   const plan: WeeklyPlan = {
-    weekStart,
+    weekStart: getWeekStart(date),
     ...getWeakPatterns(progress, nativeLang),
     steps: planStepKindSchema.options.map((kind) => ({ kind, entries: [], doneCount: 0 })),
     lowestSentences: [],
   };
-  return { ...progress, weeklyPlan: populateActiveStep(plan, progress, date) };
+  return populateActiveStep(plan, progress, date);
+}
+
+export function refreshWeeklyPlan(progress: Progress, dayStart: DayStart): Progress {
+  const { weeklyPlan, replacedPlan } = progress;
+  const weekStart = getWeekStart(dayStart.date);
+  if (weeklyPlan?.weekStart === weekStart) return progress;
+  const plan =
+    replacedPlan?.weekStart === weekStart ? replacedPlan : createPlan(progress, dayStart);
+  return { ...progress, weeklyPlan: plan, replacedPlan: weeklyPlan };
 }
 
 function updateLowestSentences(plan: WeeklyPlan, { item, total }: Attempt): WeeklyPlan {
