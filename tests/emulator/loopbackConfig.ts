@@ -1,0 +1,24 @@
+export const LOOPBACK_PORTS = {
+  azure: 18091,
+  appStore: 18092,
+  appStoreSandbox: 18093,
+  playStore: 18094,
+};
+
+/** Low enough for a test to reach. */
+export const LOOPBACK_QUOTA_LIMITS = {
+  perCaller: 5,
+  perPlusAccount: 8,
+  perAddress: 12,
+  allGuests: 1000,
+  allAccounts: 1000,
+};
+
+export const APP_STORE_CREDENTIALS = {
+  privateKey: process.env.APP_STORE_PRIVATE_KEY,
+  keyId: 'test-key-id',
+  issuerId: 'test-issuer-id',
+};
+
+export const PLAY_STORE_ACCESS_TOKEN = 'test-access-token';
+export const AZURE_KEY = 'test-azure-key';

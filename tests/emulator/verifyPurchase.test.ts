@@ -1,0 +1,253 @@
+import { randomInt, randomUUID } from 'node:crypto';
+
+import { startAppStoreServer, startPlayStoreServer } from '../support/storeServers';
+import { readDocument, setUpAdminApp } from './admin';
+import { callFunction, createUser, getStatus } from './client';
+import { APP_STORE_CREDENTIALS, LOOPBACK_PORTS, PLAY_STORE_ACCESS_TOKEN } from './loopbackConfig';
+
+const DAY_MS = 24 * 60 * 60 * 1000;
+const PAST_MS = Date.now() - DAY_MS;
+const EXPIRY_MS = Date.now() + 30 * DAY_MS;
+const LATER_EXPIRY_MS = EXPIRY_MS + 30 * DAY_MS;
+const PLAN_ID = 'ttobak_plus_monthly';
+const ENTITLEMENT = { planId: PLAN_ID, expiresAtMs: EXPIRY_MS };
+const APP_STORE_STATUSES = { ACTIVE: 1, EXPIRED: 2, BILLING_RETRY: 3, GRACE_PERIOD: 4, REVOKED: 5 };
+
+let servers;
+let user;
+
+setUpAdminApp();
+beforeAll(async () => {
+  servers = {
+    appStore: await startAppStoreServer(LOOPBACK_PORTS.appStore, APP_STORE_CREDENTIALS),
+    sandbox: await startAppStoreServer(LOOPBACK_PORTS.appStoreSandbox, APP_STORE_CREDENTIALS),
+    playStore: await startPlayStoreServer(LOOPBACK_PORTS.playStore, PLAY_STORE_ACCESS_TOKEN),
+  };
+});
+beforeEach(async () => {
+  for (const server of Object.values(servers)) server.failure = null;
+  user = await createUser();
+});
+afterAll(() => Promise.all(Object.values(servers).map((server) => server.close())));
+
+function setAppStorePurchase({
+  server = servers.appStore,
+  purchaseToken = String(randomInt(2 ** 47)),
+  originalTransactionId = purchaseToken,
+  state = 'ACTIVE',
+  productId = PLAN_ID,
+  expiresAtMs = EXPIRY_MS,
+  gracePeriodExpiresDate,
+} = {}) {
+  server.subscriptions.set(purchaseToken, {
+    status: APP_STORE_STATUSES[state],
+    originalTransactionId,
+    productId,
+    expiresDate: expiresAtMs,
+    gracePeriodExpiresDate,
+  });
+  return { store: 'appStore', purchaseToken };
+}
+
+function setPlayStorePurchase({
+  purchaseToken = randomUUID(),
+  state = 'ACTIVE',
+  productId = PLAN_ID,
+  expiresAtMs = EXPIRY_MS,
+  linkedPurchaseToken,
+} = {}) {
+  const expiryTime = state === 'PENDING' ? undefined : new Date(expiresAtMs).toISOString();
+  servers.playStore.subscriptions.set(purchaseToken, {
+    subscriptionState: `SUBSCRIPTION_STATE_${state}`,
+    acknowledgementState: 'ACKNOWLEDGEMENT_STATE_PENDING',
+    linkedPurchaseToken,
+    lineItems: [{ productId, expiryTime }],
+  });
+  return { store: 'playStore', purchaseToken };
+}
+
+const SET_PURCHASE = { appStore: setAppStorePurchase, playStore: setPlayStorePurchase };
+
+function verifyPurchase(purchase, caller = user) {
+  return callFunction('loopback-verifyPurchase', purchase, caller);
+}
+
+function readEntitlement({ uid } = user) {
+  return readDocument(`entitlements/${uid}`);
+}
+
+describe.each(Object.entries(SET_PURCHASE))('%s', (store, setPurchase) => {
+  test('an active purchase grants its plan until its expiry', async () => {
+    expect(await verifyPurchase(setPurchase())).toEqual({ result: { status: 'active' } });
+    expect(await readEntitlement()).toEqual(ENTITLEMENT);
+  });
+
+  test('a guest is refused', async () => {
+    expect(getStatus(await verifyPurchase(setPurchase(), {}))).toBe('UNAUTHENTICATED');
+  });
+
+  test.each(['1234567890', `fake:${PLAN_ID}:1`, '1/../2?a=#'])(
+    'forged token %s grants nothing',
+    async (purchaseToken) => {
+      expect(getStatus(await verifyPurchase({ store, purchaseToken }))).toBe('INVALID_ARGUMENT');
+      expect(await readEntitlement()).toBeUndefined();
+    },
+  );
+
+  test('another product grants nothing', async () => {
+    const response = await verifyPurchase(setPurchase({ productId: 'other_product' }));
+
+    expect(getStatus(response)).toBe('INVALID_ARGUMENT');
+    expect(await readEntitlement()).toBeUndefined();
+  });
+
+  test('a purchase bound to another account grants nothing', async () => {
+    const purchase = setPurchase();
+    await verifyPurchase(purchase, await createUser());
+
+    expect(getStatus(await verifyPurchase(purchase))).toBe('ALREADY_EXISTS');
+    expect(await readEntitlement()).toBeUndefined();
+  });
+
+  test('a renewal extends the entitlement', async () => {
+    const purchase = setPurchase();
+    await verifyPurchase(purchase);
+
+    await verifyPurchase(setPurchase({ ...purchase, expiresAtMs: LATER_EXPIRY_MS }));
+
+    expect(await readEntitlement()).toMatchObject({ expiresAtMs: LATER_EXPIRY_MS });
+  });
+
+  test('a store failure keeps the entitlement', async () => {
+    const purchase = setPurchase();
+    await verifyPurchase(purchase);
+    servers[store].failure = 500;
+
+    expect(getStatus(await verifyPurchase(purchase))).toBe('UNAVAILABLE');
+    expect(await readEntitlement()).toEqual(ENTITLEMENT);
+  });
+});
+
+describe.each([
+  { store: 'appStore', state: 'EXPIRED', expiresAtMs: PAST_MS, status: 'expired' },
+  { store: 'appStore', state: 'BILLING_RETRY', expiresAtMs: PAST_MS, status: 'expired' },
+  { store: 'appStore', state: 'REVOKED', expiresAtMs: EXPIRY_MS, status: 'refunded' },
+  // Google Play also reports a refund with revocation in this state.
+  { store: 'playStore', state: 'EXPIRED', expiresAtMs: PAST_MS, status: 'expired' },
+  { store: 'playStore', state: 'CANCELED', expiresAtMs: PAST_MS, status: 'expired' },
+  { store: 'playStore', state: 'ON_HOLD', expiresAtMs: PAST_MS, status: 'expired' },
+])('$store purchase in state $state', ({ store, status, ...fields }) => {
+  const setPurchase = SET_PURCHASE[store];
+
+  test(`is ${status} and grants nothing`, async () => {
+    expect(await verifyPurchase(setPurchase(fields))).toEqual({ result: { status } });
+    expect(await readEntitlement()).toBeUndefined();
+  });
+
+  test('removes the entitlement that it granted earlier', async () => {
+    const purchase = setPurchase();
+    await verifyPurchase(purchase);
+
+    await verifyPurchase(setPurchase({ ...purchase, ...fields }));
+
+    expect(await readEntitlement()).toBeUndefined();
+  });
+});
+
+describe('App Store only', () => {
+  test('another transaction of a bound subscription grants nothing', async () => {
+    const original = setAppStorePurchase();
+    await verifyPurchase(original, await createUser());
+    const renewal = setAppStorePurchase({ originalTransactionId: original.purchaseToken });
+
+    expect(getStatus(await verifyPurchase(renewal))).toBe('ALREADY_EXISTS');
+  });
+
+  test('a billing grace period grants the plan until the period ends', async () => {
+    await verifyPurchase(
+      setAppStorePurchase({
+        state: 'GRACE_PERIOD',
+        expiresAtMs: PAST_MS,
+        gracePeriodExpiresDate: EXPIRY_MS,
+      }),
+    );
+
+    expect(await readEntitlement()).toEqual(ENTITLEMENT);
+  });
+
+  test.each([401, 404])('the sandbox is queried when production answers %i', async (httpStatus) => {
+    servers.appStore.failure = httpStatus;
+
+    await verifyPurchase(setAppStorePurchase({ server: servers.sandbox }));
+
+    expect(await readEntitlement()).toEqual(ENTITLEMENT);
+  });
+});
+
+describe('Google Play only', () => {
+  const getAcknowledgementState = ({ purchaseToken }) =>
+    servers.playStore.subscriptions.get(purchaseToken).acknowledgementState;
+
+  test('an active purchase is acknowledged', async () => {
+    const purchase = setPlayStorePurchase();
+
+    await verifyPurchase(purchase);
+
+    expect(getAcknowledgementState(purchase)).toBe('ACKNOWLEDGEMENT_STATE_ACKNOWLEDGED');
+  });
+
+  test('a pending purchase is neither granted nor acknowledged', async () => {
+    const purchase = setPlayStorePurchase({ state: 'PENDING' });
+
+    expect(await verifyPurchase(purchase)).toEqual({ result: { status: 'pending' } });
+    expect(await readEntitlement()).toBeUndefined();
+    expect(getAcknowledgementState(purchase)).toBe('ACKNOWLEDGEMENT_STATE_PENDING');
+  });
+
+  test.each(['CANCELED', 'IN_GRACE_PERIOD'])('state %s grants until the expiry', async (state) => {
+    await verifyPurchase(setPlayStorePurchase({ state }));
+
+    expect(await readEntitlement()).toEqual(ENTITLEMENT);
+  });
+
+  test('a change of plan revokes the replaced purchase from another account', async () => {
+    const previousOwner = await createUser();
+    const replaced = setPlayStorePurchase();
+    await verifyPurchase(replaced, previousOwner);
+
+    await verifyPurchase(setPlayStorePurchase({ linkedPurchaseToken: replaced.purchaseToken }));
+
+    expect(await readEntitlement(previousOwner)).toBeUndefined();
+    expect(await readEntitlement()).toEqual(ENTITLEMENT);
+  });
+});
+
+test('a refund of one of two subscriptions shortens the entitlement to the other', async () => {
+  const laterPurchase = setAppStorePurchase({ expiresAtMs: LATER_EXPIRY_MS });
+  await verifyPurchase(laterPurchase);
+  await verifyPurchase(setPlayStorePurchase());
+  expect(await readEntitlement()).toMatchObject({ expiresAtMs: LATER_EXPIRY_MS });
+
+  await verifyPurchase(setAppStorePurchase({ ...laterPurchase, state: 'REVOKED' }));
+
+  expect(await readEntitlement()).toEqual(ENTITLEMENT);
+});
+
+test('only one of two concurrent claims binds a purchase', async () => {
+  const purchase = setPlayStorePurchase();
+  const callers = [user, await createUser()];
+
+  const responses = await Promise.all(callers.map((caller) => verifyPurchase(purchase, caller)));
+
+  expect(responses.map(getStatus).sort()).toEqual(['ALREADY_EXISTS', 'OK']);
+});
+
+test('a store that does not answer is reported as unavailable', async () => {
+  servers.appStore.failure = 'hang';
+  servers.playStore.failure = 'hang';
+  const purchases = [setAppStorePurchase(), setPlayStorePurchase()];
+
+  const responses = await Promise.all(purchases.map((purchase) => verifyPurchase(purchase)));
+
+  expect(responses.map(getStatus)).toEqual(['UNAVAILABLE', 'UNAVAILABLE']);
+});
