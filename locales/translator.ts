@@ -1,0 +1,36 @@
+import type { Language } from '@ttobak/api';
+import { parseISO } from 'date-fns/parseISO';
+import { I18n } from 'i18n-js';
+
+import en from './en.json';
+import ja from './ja.json';
+import ko from './ko.json';
+import vi from './vi.json';
+import zhHans from './zh-Hans.json';
+
+type Leaf = string | { one: string; other: string };
+type KeyPath<Tree> = {
+  [Key in keyof Tree & string]: Tree[Key] extends Leaf ? Key : `${Key}.${KeyPath<Tree[Key]>}`;
+}[keyof Tree & string];
+
+export type TranslationKey = KeyPath<typeof en>;
+
+export interface Translator {
+  language: Language;
+  t: (key: TranslationKey, values?: Record<string, string | number>) => string;
+  /** `date` is a calendar date (`YYYY-MM-DD`) or an ISO timestamp. */
+  formatDate: (date: string, options: Intl.DateTimeFormatOptions) => string;
+  formatNumber: (value: number) => string;
+}
+
+export function createTranslator(language: Language): Translator {
+  const i18n = new I18n({ en, ja, ko, vi, 'zh-Hans': zhHans }, { locale: language });
+  const numberFormat = new Intl.NumberFormat(language);
+  return {
+    language,
+    t: (key, values) => i18n.t(key, values),
+    formatDate: (date, options) =>
+      new Intl.DateTimeFormat(language, options).format(parseISO(date)),
+    formatNumber: (value) => numberFormat.format(value),
+  };
+}
