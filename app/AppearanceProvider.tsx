@@ -1,0 +1,58 @@
+import { FREE_THEMES, type ThemeName } from '@ttobak/api';
+import { StatusBar } from 'expo-status-bar';
+import { type ReactNode, useMemo, useState } from 'react';
+import { useColorScheme } from 'react-native';
+import { createStore, useStore } from 'zustand';
+
+import { type Theme, THEMES } from '../constants/colors';
+import { TEXT_SCALES } from '../constants/typography';
+import { createDefaultPreferences } from '../domain/preferences';
+import { type Appearance, AppearanceContext } from '../hooks/useAppearance';
+import { useServices } from '../hooks/useServices';
+import { createTranslator } from '../locales/translator';
+import type { Stores } from '../stores/createStores';
+
+/** A Plus theme stays selected after the subscription ends, but is no longer applied. */
+function resolveTheme(themeName: ThemeName, isPlus: boolean, isSystemDark: boolean): Theme {
+  const isAllowed = isPlus || FREE_THEMES.some((name) => name === themeName);
+  if (isAllowed && themeName !== 'system') return THEMES[themeName];
+  return isSystemDark ? THEMES.dark : THEMES.light;
+}
+
+interface AppearanceProviderProps {
+  /** Null while signed out, when the device's defaults apply. */
+  stores: Stores | null;
+  children: ReactNode;
+}
+
+export function AppearanceProvider({ stores, children }: AppearanceProviderProps): ReactNode {
+  const { haptics, locale } = useServices();
+  const [signedOutStores] = useState(() => ({
+    preferences: createStore(() => createDefaultPreferences(locale.getLanguageTags())),
+    entitlement: createStore(() => ({ isPlus: false })),
+  }));
+  const { preferences, entitlement } = stores ?? signedOutStores;
+  const { uiLang, theme: themeName, textSize, isHapticsEnabled } = useStore(preferences);
+  const { isPlus } = useStore(entitlement);
+  const theme = resolveTheme(themeName, isPlus, useColorScheme() === 'dark');
+  const translator = useMemo(() => createTranslator(uiLang), [uiLang]);
+
+  const appearance = useMemo<Appearance>(
+    () => ({
+      theme,
+      translator,
+      textScale: TEXT_SCALES[textSize],
+      playHaptic: (feedback) => {
+        if (isHapticsEnabled) haptics.play(feedback);
+      },
+    }),
+    [haptics, isHapticsEnabled, textSize, theme, translator],
+  );
+
+  return (
+    <AppearanceContext value={appearance}>
+      <StatusBar style={theme.isDark ? 'light' : 'dark'} />
+      {children}
+    </AppearanceContext>
+  );
+}

@@ -1,0 +1,83 @@
+import type { AttemptScore, PhonemeScore } from '@ttobak/api';
+import { analyzeText } from '@ttobak/korean';
+import { type ReactNode, useMemo } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { PlaybackButtons } from '../../components/PlaybackButtons';
+import { Button, Row, Screen } from '../../components/ui';
+import { getFeedback, isPhonemeWrong } from '../../domain/feedback';
+import { useTranslation } from '../../hooks/useAppearance';
+import type { ModelAudio } from '../../hooks/useModelAudio';
+import { AdviceCard } from './AdviceCard';
+import { ScoreCard } from './ScoreCard';
+import { SoundFixCard } from './SoundFixCard';
+import { SyllableCard } from './SyllableCard';
+
+interface ResultViewProps {
+  header: ReactNode;
+  text: string;
+  score: AttemptScore;
+  /** This session's earlier attempts at the same item. */
+  earlierScores: AttemptScore[];
+  previousTotal: number | null;
+  audio: ModelAudio;
+  onRetry: () => void;
+  onNext: () => void;
+}
+
+export function ResultView({
+  header,
+  text,
+  score,
+  earlierScores,
+  previousTotal,
+  audio,
+  onRetry,
+  onNext,
+}: ResultViewProps): ReactNode {
+  const { t } = useTranslation();
+  const analysis = useMemo(() => analyzeText(text), [text]);
+  const feedback = getFeedback(analysis, score);
+
+  function hasFailedBefore(phoneme: PhonemeScore): boolean {
+    const phonemeIndex = score.phonemes.indexOf(phoneme);
+    return earlierScores.some(({ phonemes }) => isPhonemeWrong(phonemes[phonemeIndex]));
+  }
+
+  return (
+    <Screen
+      header={header}
+      footer={
+        <Row gap="md" align="stretch">
+          <Button
+            variant="secondary"
+            icon="refresh"
+            label={t('common.retry')}
+            onPress={onRetry}
+            style={styles.button}
+          />
+          <Button label={t('common.next')} onPress={onNext} style={styles.button} />
+        </Row>
+      }
+    >
+      <ScoreCard score={score} previousTotal={previousTotal} />
+      <SyllableCard
+        analysis={analysis}
+        score={score}
+        highlightedIndex={feedback.kind === 'sound' ? feedback.phoneme.syllableIndex : undefined}
+      />
+      {feedback.kind === 'sound' ? (
+        <SoundFixCard
+          feedback={feedback}
+          isRepeatedFailure={hasFailedBefore(feedback.phoneme)}
+          score={score}
+        />
+      ) : (
+        <AdviceCard feedback={feedback} />
+      )}
+      <PlaybackButtons text={text} audio={audio} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ button: { flex: 1 } });
