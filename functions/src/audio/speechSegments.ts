@@ -1,15 +1,20 @@
 import { getDurationMs, getSampleCount, sliceSamples } from './duration';
 import { getPercentile, measureLevels } from './levels';
+import { findVoicedTimeMs } from './voicing';
 
 const FRAME_MS = 10;
 /** Longer than the closure of a tense or aspirated stop. */
 const MIN_PAUSE_MS = 250;
-/** An isolated sound with less active time is a click, such as the tap on the record button. */
+/** An isolated sound with less active time is a click. */
 const MIN_SPEECH_MS = 70;
+/** An isolated sound that ends by this time is the press of the record button. */
+const BUTTON_PRESS_END_MS = 120;
 
+const MAX_DIGITAL_SILENCE_LEVEL_DB = -100;
 const MIN_SPEECH_LEVEL_DB = -60;
 const MIN_LEVEL_OVER_NOISE_DB = 8;
 const MAX_LEVEL_UNDER_PEAK_DB = 35;
+const MAX_VOWEL_LEVEL_UNDER_PEAK_DB = 25;
 /** A sound that never varies is background noise under this level, and a held vowel over it. */
 const MIN_STEADY_SPEECH_LEVEL_DB = -30;
 
@@ -31,17 +36,17 @@ function getSpeechThresholdDb(levels: Float32Array): number {
   const peakDb = Math.max(...levels);
   // Recorders and codecs add digital silence, which says nothing about the room's noise.
   const noiseDb = getPercentile(
-    levels.filter((level) => level > -100),
+    levels.filter((level) => level > MAX_DIGITAL_SILENCE_LEVEL_DB),
     0.05,
   );
   const overNoiseDb = noiseDb + MIN_LEVEL_OVER_NOISE_DB;
-  if (!(peakDb > overNoiseDb)) return MIN_STEADY_SPEECH_LEVEL_DB;
+  if (peakDb <= overNoiseDb) return MIN_STEADY_SPEECH_LEVEL_DB;
   return Math.max(MIN_SPEECH_LEVEL_DB, overNoiseDb, peakDb - MAX_LEVEL_UNDER_PEAK_DB);
 }
 
 /** Finds speech by its level. Returns no segments for a silent recording. */
 export function detectSpeechSegments(samples: Float32Array): SpeechSegment[] {
-  const levels = measureLevels(samples, FRAME_MS, FRAME_MS);
+  const levels = measureLevels(samples, FRAME_MS);
   const thresholdDb = getSpeechThresholdDb(levels);
   const candidates: (SpeechSegment & { activeMs: number })[] = [];
   levels.forEach((level, frameIndex) => {
@@ -55,8 +60,14 @@ export function detectSpeechSegments(samples: Float32Array): SpeechSegment[] {
       candidates.push({ startMs, endMs: startMs + FRAME_MS, activeMs: FRAME_MS });
     }
   });
+  // A breath or handling noise has no vowel.
+  const minVowelDb = Math.max(...levels) - MAX_VOWEL_LEVEL_UNDER_PEAK_DB;
   return candidates
-    .filter(({ activeMs }) => activeMs >= MIN_SPEECH_MS)
+    .filter(({ activeMs, endMs }) => activeMs >= MIN_SPEECH_MS && endMs > BUTTON_PRESS_END_MS)
+    .filter(
+      ({ startMs, endMs }) =>
+        findVoicedTimeMs(sliceSamples(samples, startMs, endMs), minVowelDb) !== null,
+    )
     .map(({ startMs, endMs }) => ({ startMs, endMs }));
 }
 

@@ -1,13 +1,13 @@
 import type { AttemptScore, PhonemeScore } from '@ttobak/api';
 import type { TextAnalysis } from '@ttobak/korean';
-import { meanBy } from 'es-toolkit';
+import { compact, meanBy, range } from 'es-toolkit';
 
 import type { Recording, SpeechSegment } from '../audio/speechSegments';
 import type { SpeechAssessment } from '../speech';
 import { compareTranscript } from './compareTranscript';
 import { getFluency } from './fluency';
-import { listReplacements, type Replacement } from './replacements';
-import { scorePhoneme } from './scorePhoneme';
+import { listReplacements } from './replacements';
+import { MIN_GOOD_SERVICE_SCORE, scorePhoneme } from './scorePhoneme';
 import { mapServiceScores, type ServiceScore } from './serviceScores';
 import { measurePhraseInitialStops } from './stops';
 
@@ -25,25 +25,19 @@ interface AssessedAttempt {
  */
 function excuseVariablePhonemes(
   scores: (ServiceScore | null)[],
-  replacements: Replacement[],
+  variableIndexes: Set<number>,
 ): (ServiceScore | null)[] {
-  const isVariable = (index: number): boolean =>
-    replacements.some(({ startIndex, endIndex }) => index >= startIndex && index < endIndex);
-  const fixedScores = scores
-    .filter((_, index) => !isVariable(index))
-    .filter((score) => score !== null);
+  const fixedScores = compact(scores.filter((_, index) => !variableIndexes.has(index)));
   return scores.map((service, index) => {
-    if (!service || !isVariable(index) || service.score >= 85) return service;
-    const wordScore = meanBy(
-      fixedScores.filter(({ word }) => word === service.word),
-      ({ score }) => score,
-    );
-    return wordScore > service.score
-      ? { ...service, score: wordScore, isAttributed: false }
-      : service;
+    if (!service || !variableIndexes.has(index) || service.score >= MIN_GOOD_SERVICE_SCORE)
+      return service;
+    const otherScores = fixedScores.filter(({ word }) => word === service.word);
+    const score = meanBy(otherScores, (other) => other.score);
+    return score > service.score ? { ...service, score, isAttributed: false } : service;
   });
 }
 
+/** Gathers the evidence about each expected phoneme and scores it. */
 export function scorePhonemes({
   analysis,
   assessment,
@@ -51,23 +45,31 @@ export function scorePhonemes({
   isSoundLesson,
 }: AssessedAttempt): PhonemeScore[] {
   const replacements = listReplacements(analysis, isSoundLesson);
+  const variableIndexes = new Set(
+    replacements.flatMap(({ startIndex, endIndex }) => range(startIndex, endIndex)),
+  );
   const serviceScores = excuseVariablePhonemes(
     mapServiceScores(analysis, assessment.words),
-    replacements,
+    variableIndexes,
   );
   const findings = compareTranscript(analysis, assessment.transcript ?? '', replacements);
-  const voiceOnsetTimes = measurePhraseInitialStops(recording, analysis.phonemes, serviceScores);
+  const stops = measurePhraseInitialStops(
+    recording,
+    analysis.phonemes,
+    serviceScores.map((service) => service?.word),
+  );
 
   return analysis.phonemes.map((phoneme, index) => {
-    const voiceOnsetTimeMs = voiceOnsetTimes.get(index);
+    // A stop that is tense only because of the word before it, as in 할 것, is lax after a pause.
+    const stop = variableIndexes.has(index) ? null : (stops.get(index) ?? null);
     const verdict = scorePhoneme(phoneme.jamo, {
       service: serviceScores[index],
       finding: findings?.[index] ?? null,
-      voiceOnsetTimeMs,
+      stop,
       isLoneSyllable: analysis.syllables.length === 1,
     });
     // A callable function encodes an undefined field as null, which the response schema rejects.
-    return { ...phoneme, ...verdict, ...(voiceOnsetTimeMs !== undefined && { voiceOnsetTimeMs }) };
+    return { ...phoneme, ...verdict, ...(stop && { voiceOnsetTimeMs: stop.voiceOnsetTimeMs }) };
   });
 }
 

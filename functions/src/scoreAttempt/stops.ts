@@ -1,57 +1,95 @@
 import { MAX_TENSE_VOICE_ONSET_TIME_MS } from '@ttobak/api';
 import type { Phoneme } from '@ttobak/korean';
 
-import type { Recording } from '../audio/speechSegments';
-import { measureVoiceOnsetTime } from '../audio/voiceOnsetTime';
-import type { ServiceScore } from './serviceScores';
+import type { Recording, SpeechSegment } from '../audio/speechSegments';
+import { measureVoiceOnset, type VoiceOnset } from '../audio/voiceOnsetTime';
+import type { WordAssessment } from '../speech';
 
-/** A tense stop is clearly wrong over this time, and a lax or aspirated one under the next. */
-const MIN_CLEARLY_NOT_TENSE_MS = MAX_TENSE_VOICE_ONSET_TIME_MS + 5;
-const MAX_CLEARLY_TENSE_MS = MAX_TENSE_VOICE_ONSET_TIME_MS - 15;
-/** A word that starts further from the start of its segment follows some other sound. */
-const MAX_WORD_OFFSET_MS = 200;
+/** A lax stop in fast native speech can be well inside the tense zone. */
+const MIN_LAX_VOICE_ONSET_TIME_MS = 16;
+/** The back of the tongue releases slowly, most of all before a high vowel or a glide. */
+const VELAR_ALLOWANCE_MS = 4;
+const VELAR_HIGH_VOWEL_ALLOWANCE_MS = 12;
+const LOW_AND_MID_VOWELS = 'ㅏㅐㅓㅔㅗ';
+/** The tolerance between the service's start time of a word and the measured release. */
+const MAX_TIMING_ERROR_MS = 150;
 
-export interface StopSeries {
-  lax: string;
-  aspirated: string;
-  tense: string;
-}
-
-const STOP_SERIES: StopSeries[] = [
+const STOP_SERIES = [
   { lax: 'ㄱ', aspirated: 'ㅋ', tense: 'ㄲ' },
   { lax: 'ㄷ', aspirated: 'ㅌ', tense: 'ㄸ' },
   { lax: 'ㅂ', aspirated: 'ㅍ', tense: 'ㅃ' },
 ];
 
-export function findStopSeries(jamo: string): StopSeries | undefined {
+export interface StopMeasurement {
+  voiceOnsetTimeMs: number;
+  /** The stop that the time indicates instead of the expected one, or null when it fits. */
+  substitutedJamo: string | null;
+}
+
+export function findStopSeries(jamo: string): (typeof STOP_SERIES)[number] | undefined {
   return STOP_SERIES.find((series) => Object.values(series).includes(jamo));
 }
 
-/**
- * The stop that a clearly wrong voice onset time indicates instead of `jamo`, or null. Lax and
- * aspirated stops overlap in native speech, so this never judges between them.
- */
-export function findSubstitutedStop(jamo: string, voiceOnsetTimeMs: number): string | null {
-  const series = findStopSeries(jamo);
-  if (!series) return null;
-  if (jamo === series.tense) return voiceOnsetTimeMs > MIN_CLEARLY_NOT_TENSE_MS ? series.lax : null;
-  return voiceOnsetTimeMs < MAX_CLEARLY_TENSE_MS ? series.tense : null;
+function getTenseAllowanceMs(jamo: string, vowel: string): number {
+  if (jamo !== 'ㄲ') return 0;
+  return LOW_AND_MID_VOWELS.includes(vowel) ? VELAR_ALLOWANCE_MS : VELAR_HIGH_VOWEL_ALLOWANCE_MS;
 }
 
-/** The voice onset time of each stop that starts a speech segment, by index into `phonemes`. */
+/**
+ * Judges tense against the rest; lax and aspirated stops overlap in native speech. Returns null for
+ * a time that is in the wrong zone, but not clearly, so that the gauge never contradicts the score.
+ */
+export function judgeStop(
+  jamo: string,
+  vowel: string,
+  { burstMs, voicingMs, isNoisy }: VoiceOnset,
+): StopMeasurement | null {
+  const series = findStopSeries(jamo);
+  if (!series) return null;
+  const voiceOnsetTimeMs = voicingMs - burstMs;
+  const excessMs = voiceOnsetTimeMs - MAX_TENSE_VOICE_ONSET_TIME_MS;
+
+  if (jamo === series.tense) {
+    if (excessMs <= 0) return { voiceOnsetTimeMs, substitutedJamo: null };
+    return excessMs > getTenseAllowanceMs(jamo, vowel)
+      ? { voiceOnsetTimeMs, substitutedJamo: series.lax }
+      : null;
+  }
+  if (excessMs > 0) return { voiceOnsetTimeMs, substitutedJamo: null };
+  const isClearlyTense = !isNoisy && voiceOnsetTimeMs < MIN_LAX_VOICE_ONSET_TIME_MS;
+  return isClearlyTense ? { voiceOnsetTimeMs, substitutedJamo: series.tense } : null;
+}
+
+/** The last segment that has started by `timeMs`, or else the first one. */
+function findSegment(segments: SpeechSegment[], timeMs: number): SpeechSegment | undefined {
+  return segments.findLast(({ startMs }) => startMs <= timeMs) ?? segments.at(0);
+}
+
+/**
+ * Measures each stop that starts both a word and a speech segment. `words` has the service's word
+ * for each of `phonemes`, whose indexes are the keys of the result.
+ */
 export function measurePhraseInitialStops(
   { samples, segments }: Recording,
   phonemes: Phoneme[],
-  serviceScores: (ServiceScore | null)[],
-): Map<number, number> {
-  const voiceOnsetTimes = new Map<number, number>();
-  for (const segment of segments.slice(0, 1)) {
-    const phonemeIndex = serviceScores.findIndex((score) => score !== null);
-    const word = serviceScores[phonemeIndex]?.word;
-    if (!word || word.startMs - segment.startMs > MAX_WORD_OFFSET_MS) continue;
-    if (!findStopSeries(phonemes[phonemeIndex].jamo)) continue;
-    const voiceOnsetTimeMs = measureVoiceOnsetTime(samples, segment);
-    if (voiceOnsetTimeMs !== null) voiceOnsetTimes.set(phonemeIndex, voiceOnsetTimeMs);
-  }
-  return voiceOnsetTimes;
+  words: (WordAssessment | undefined)[],
+): Map<number, StopMeasurement> {
+  const measurements = new Map<number, StopMeasurement>();
+  words.forEach((word, index) => {
+    if (!word || word === words[index - 1] || !findStopSeries(phonemes[index].jamo)) return;
+    // Times inside the words are used, because the service's word edges can reach into a pause.
+    const segment = findSegment(segments, word.startMs + word.durationMs / 4);
+    const previousWord = words.slice(0, index).findLast((candidate) => candidate !== undefined);
+    const previousSegment =
+      previousWord &&
+      findSegment(segments, previousWord.startMs + (previousWord.durationMs * 3) / 4);
+    if (!segment || segment === previousSegment) return;
+
+    const onset = measureVoiceOnset(samples, segment);
+    // A vowel well before the word belongs to a filler or a false start.
+    if (!onset || onset.voicingMs < word.startMs - MAX_TIMING_ERROR_MS) return;
+    const measurement = judgeStop(phonemes[index].jamo, phonemes[index + 1].jamo, onset);
+    if (measurement) measurements.set(index, measurement);
+  });
+  return measurements;
 }

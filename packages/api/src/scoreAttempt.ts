@@ -7,7 +7,7 @@ import { MAX_AUDIO_BYTES } from './limits';
 const MAX_AUDIO_BASE64_LENGTH = Math.ceil(MAX_AUDIO_BYTES / 3) * 4;
 
 /** A phrase-initial stop is in the tense zone up to this voice onset time. */
-export const MAX_TENSE_VOICE_ONSET_TIME_MS = 30;
+export const MAX_TENSE_VOICE_ONSET_TIME_MS = 28;
 
 export const scoreAttemptRequestSchema = z.object({
   itemId: idSchema,
