@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg from 'react-native-svg';
 
+import { Backdrop } from './parts/Backdrop';
 import { CameraScene } from './scenes/CameraScene';
 import { CelebrationScene } from './scenes/CelebrationScene';
 import { EmptyChartScene } from './scenes/EmptyChartScene';
@@ -53,6 +54,7 @@ export function Artwork({ name, size }: ArtworkProps): ReactElement {
   return (
     <View aria-hidden style={{ width: size, height: size }}>
       <Svg width={size} height={size} viewBox="0 0 240 240">
+        <Backdrop />
         <Scene />
       </Svg>
     </View>

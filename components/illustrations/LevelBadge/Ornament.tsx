@@ -6,12 +6,12 @@ import type { GemPalette } from './palettes';
 /** The right half of each ornament, in two tones. */
 const ORNAMENT_PATHS = {
   ribbon: {
-    base: 'M6 20L20 12L28 29L20 28L16 35Z',
-    accent: 'M11 18L15 16L21.5 28.2L20 28L18.5 30.6Z',
+    base: 'M0 14H20V35L10 31.5L0 36Z',
+    accent: 'M12 14H16.5V33.8L12 32.2Z',
   },
   spikes: {
-    base: 'M6 -26L18 -31.2L19.5 -18ZM25 -8L35 0L25 8Z',
-    accent: 'M6 -26L18 -31.2L12 -21ZM25 -8L35 0H25Z',
+    base: 'M4 -27L18 -31.2L21.5 -17ZM25 -10L36 0L25 10ZM4 27L18 31.2L21.5 17Z',
+    accent: 'M4 -27L18 -31.2L12 -21ZM25 -10L36 0H25ZM21.5 17L18 31.2L12 21Z',
   },
   wings: {
     base: 'M22 -14Q31 -16 35 -25Q38 -12 32 -6L35.5 -7Q36 3 30 6L33 7Q31 15 22 16Z',

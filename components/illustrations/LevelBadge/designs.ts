@@ -30,7 +30,7 @@ export const BADGE_DESIGNS: BadgeDesign[] = [
   { hue: 'teal', Emblem: CompassEmblem, cut: 'split', ornaments: [] },
   { hue: 'blue', Emblem: SpeechEmblem, cut: 'split', ornaments: ['ribbon'] },
   { hue: 'violet', Emblem: BookEmblem, cut: 'brilliant', ornaments: ['ribbon'] },
-  { hue: 'red', Emblem: StarEmblem, cut: 'brilliant', ornaments: ['ribbon', 'spikes'] },
+  { hue: 'red', Emblem: StarEmblem, cut: 'brilliant', ornaments: ['spikes'] },
   { hue: 'orange', Emblem: DiamondEmblem, cut: 'brilliant', ornaments: ['ribbon', 'wings'] },
   { hue: 'gold', Emblem: CrownEmblem, cut: 'brilliant', ornaments: ['ribbon', 'crest', 'wings'] },
 ];

@@ -11,12 +11,8 @@ export interface EmblemProps {
 export function SeedEmblem({ palette }: EmblemProps): ReactElement {
   return (
     <G>
-      <Path
-        d="M-1 -3C6 0 8 4 8 7C8 12 4 14 -1 14S-9 12 -9 7C-9 3 -6 0 -1 -3Z"
-        fill={palette.highlight}
-      />
-      <Path d="M-1 -3C6 0 8 4 8 7C8 12 4 14 -1 14Q5 7 -1 -3Z" fill={palette.light} />
-      <Path d="M-2 -1C-4 -10 1 -15 10 -14C10 -8 6 -5 0.5 -5V-1Z" fill={palette.light} />
+      <Path d="M-2 6V-2C-3 -11 2 -15 11 -14C11 -7 8 -3 1.4 -2.5V6Z" fill={palette.highlight} />
+      <Path d="M-13 11Q-8 4 0 4T13 11Q0 17 -13 11Z" fill={palette.light} />
     </G>
   );
 }

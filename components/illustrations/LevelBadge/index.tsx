@@ -9,7 +9,7 @@ import { GEM_PALETTES } from './palettes';
 import { Rays } from './Rays';
 
 const BADGE_VIEW_BOX = '-36 -36 72 72';
-const RAYS_VIEW_BOX = '-60 -60 120 120';
+const RAYS_VIEW_BOX = '-52 -52 104 104';
 
 interface LevelBadgeProps {
   /** From 1 to 8. */

@@ -11,7 +11,7 @@ interface EyeProps {
   side: 'left' | 'right';
 }
 
-const WORRIED_EYELID_PATHS = { left: 'M-14 -3L12 -15H-14Z', right: 'M13 -3L-12 -15H7Z' };
+const WORRIED_EYELID_PATHS = { left: 'M-14 -3L12 -15H-14Z', right: 'M13.5 -3L-12 -15H7.5L12 -8Z' };
 
 /** Centred on the origin. `side` is from the viewer's point of view. */
 export function Eye({ shape, side }: EyeProps): ReactElement {

@@ -3,8 +3,13 @@ import { G, Path } from 'react-native-svg';
 
 import { PALETTE } from '../palette';
 
+interface WingProps {
+  angle: number;
+  hasShoulderPatch?: boolean;
+}
+
 /** The wing on the viewer's left, hinged at the origin. `angle` raises it from hanging down. */
-export function Wing({ angle }: { angle: number }): ReactElement {
+export function Wing({ angle, hasShoulderPatch = false }: WingProps): ReactElement {
   return (
     <G transform={`rotate(${angle})`}>
       <Path
@@ -12,10 +17,15 @@ export function Wing({ angle }: { angle: number }): ReactElement {
         fill={PALETTE.blueDark}
       />
       <Path
-        d="M0 -8C-14 -8 -20 6 -19 22Q-17 42 -8 31Q-1 39 4 27Q13 32 15.5 18C16 4 12 -8 0 -8Z"
+        d="M0 -8C-14 -8 -20 6 -19 22Q-17 42 -8 31Q-1 39 4 27Q13 32 15.7 18C16 4 12 -8 0 -8Z"
         fill={PALETTE.blue}
       />
-      <Path d="M0 -8C-11 -8 -17 1 -18.5 12Q-4 19 14.5 6C12 -2 8 -8 0 -8Z" fill={PALETTE.white} />
+      {hasShoulderPatch && (
+        <Path
+          d="M0 -4C-10 -4 -15 6 -15 18Q-14 23 -9 16Q-4 21 -1 12Q9 14 10 6Q9 -4 0 -4Z"
+          fill={PALETTE.white}
+        />
+      )}
     </G>
   );
 }

@@ -31,13 +31,13 @@ export function Magpie({ pose, expression, transform, children }: MagpieProps): 
         <Wing angle={rightWingAngle} />
       </G>
       <Body />
-      <G transform="translate(-41 -60)">
-        <Wing angle={leftWingAngle} />
+      <G transform="translate(-37 -59)">
+        <Wing angle={leftWingAngle} hasShoulderPatch />
       </G>
       <G transform="translate(-4 -90)">
         <Eye shape={leftEye} side="left" />
       </G>
-      <G transform="translate(35 -91) scale(0.88 0.96)">
+      <G transform="translate(33.5 -90.5) scale(0.88 0.96)">
         <Eye shape={rightEye} side="right" />
       </G>
       <Beak isOpen={isBeakOpen} />

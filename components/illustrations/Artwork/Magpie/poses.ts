@@ -1,6 +1,7 @@
 /** Angles are in degrees. Left and right are from the viewer's point of view. */
 interface Pose {
   leftWingAngle: number;
+  /** At -90 the body hides the wing. */
   rightWingAngle: number;
   tailAngle: number;
   legsPath: string;
@@ -11,8 +12,8 @@ const JUMPING_LEGS_PATH = 'M-12 -14L-18 -2M-25 -2L-18 -2L-14 5M16 -16L20 -3M15 3
 const STUMBLING_LEGS_PATH = 'M-8 -14V-1M-15 -1L2 2M24 -20L34 -9M29 -3L42 -14';
 
 export const POSES = {
-  standing: { leftWingAngle: 8, rightWingAngle: 0, tailAngle: 52, legsPath: STANDING_LEGS_PATH },
-  pointing: { leftWingAngle: 8, rightWingAngle: 105, tailAngle: 26, legsPath: STANDING_LEGS_PATH },
+  standing: { leftWingAngle: 20, rightWingAngle: -90, tailAngle: 52, legsPath: STANDING_LEGS_PATH },
+  pointing: { leftWingAngle: 20, rightWingAngle: 102, tailAngle: 26, legsPath: STANDING_LEGS_PATH },
   cheering: {
     leftWingAngle: 130,
     rightWingAngle: 130,
@@ -22,7 +23,7 @@ export const POSES = {
   jumping: { leftWingAngle: 125, rightWingAngle: 125, tailAngle: 4, legsPath: JUMPING_LEGS_PATH },
   stumbling: {
     leftWingAngle: 110,
-    rightWingAngle: 60,
+    rightWingAngle: 100,
     tailAngle: 20,
     legsPath: STUMBLING_LEGS_PATH,
   },

@@ -3,7 +3,6 @@ import { Circle, G, Path, Rect } from 'react-native-svg';
 
 import { Magpie } from '../Magpie';
 import { PALETTE } from '../palette';
-import { Backdrop } from '../parts/Backdrop';
 import { GroundShadow } from '../parts/GroundShadow';
 import { Sparkle } from '../parts/Sparkle';
 import { Stroke } from '../parts/Stroke';
@@ -11,7 +10,6 @@ import { Stroke } from '../parts/Stroke';
 export function CameraScene(): ReactElement {
   return (
     <G>
-      <Backdrop />
       <GroundShadow x={132} width={164} />
       <Magpie pose="standing" expression="winking" transform="translate(86 205) scale(0.84)" />
       <Stroke d="M180 146L158 204M180 146V204M180 146L202 204" color={PALETTE.slate} width={5.5} />

@@ -3,7 +3,6 @@ import { Circle, G } from 'react-native-svg';
 
 import { Magpie } from '../Magpie';
 import { PALETTE } from '../palette';
-import { Backdrop } from '../parts/Backdrop';
 import { GroundShadow } from '../parts/GroundShadow';
 import { Sparkle } from '../parts/Sparkle';
 import { Star } from '../parts/Star';
@@ -12,7 +11,6 @@ import { Stroke } from '../parts/Stroke';
 export function CelebrationScene(): ReactElement {
   return (
     <G>
-      <Backdrop />
       <GroundShadow x={124} width={64} />
       <Magpie
         pose="jumping"

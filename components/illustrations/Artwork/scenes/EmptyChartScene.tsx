@@ -3,7 +3,6 @@ import { G, Rect } from 'react-native-svg';
 
 import { Magpie } from '../Magpie';
 import { PALETTE } from '../palette';
-import { Backdrop } from '../parts/Backdrop';
 import { GroundShadow } from '../parts/GroundShadow';
 import { Sparkle } from '../parts/Sparkle';
 import { Stroke } from '../parts/Stroke';
@@ -11,7 +10,6 @@ import { Stroke } from '../parts/Stroke';
 export function EmptyChartScene(): ReactElement {
   return (
     <G>
-      <Backdrop />
       <GroundShadow x={128} width={170} />
       <Stroke d="M140 150L130 204M184 150L196 204M160 38V48" color={PALETTE.brown} width={7} />
       <G transform="translate(100 46)">

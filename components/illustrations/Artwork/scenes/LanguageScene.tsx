@@ -3,14 +3,12 @@ import { G } from 'react-native-svg';
 
 import { Magpie } from '../Magpie';
 import { PALETTE } from '../palette';
-import { Backdrop } from '../parts/Backdrop';
 import { GroundShadow } from '../parts/GroundShadow';
 import { SpeechBubble } from '../parts/SpeechBubble';
 
 export function LanguageScene(): ReactElement {
   return (
     <G>
-      <Backdrop />
       <GroundShadow x={122} width={84} />
       <Magpie pose="pointing" expression="speaking" transform="translate(120 205) scale(0.82)" />
       <SpeechBubble

@@ -3,7 +3,6 @@ import { Circle, G, Rect } from 'react-native-svg';
 
 import { Magpie } from '../Magpie';
 import { PALETTE } from '../palette';
-import { Backdrop } from '../parts/Backdrop';
 import { GroundShadow } from '../parts/GroundShadow';
 import { Sparkle } from '../parts/Sparkle';
 import { Stroke } from '../parts/Stroke';
@@ -11,16 +10,15 @@ import { Stroke } from '../parts/Stroke';
 export function ListeningScene(): ReactElement {
   return (
     <G>
-      <Backdrop />
       <GroundShadow x={120} width={100} />
       <Magpie
         pose="standing"
         expression="calm"
         transform="translate(114 205) rotate(3) scale(1.05)"
       >
-        <Stroke d="M-46 -98C-46 -152 54 -152 54 -98" color={PALETTE.red} width={8} />
-        <Rect x={50} y={-110} width={16} height={38} rx={8} fill={PALETTE.red} />
-        <Rect x={47} y={-113} width={9} height={44} rx={4.5} fill={PALETTE.pink} />
+        <Stroke d="M-46 -98C-44 -134 46 -140 54 -102" color={PALETTE.red} width={8} />
+        <Rect x={52} y={-115} width={16} height={38} rx={8} fill={PALETTE.red} />
+        <Rect x={48} y={-118} width={9} height={44} rx={4.5} fill={PALETTE.pink} />
         <Rect x={-51} y={-115} width={24} height={46} rx={12} fill={PALETTE.pink} />
         <Rect x={-60} y={-112} width={25} height={40} rx={12} fill={PALETTE.red} />
         <Stroke d="M-52 -100V-86" color={PALETTE.pink} width={3.5} />

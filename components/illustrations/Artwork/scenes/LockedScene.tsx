@@ -3,7 +3,6 @@ import { G, Path, Rect } from 'react-native-svg';
 
 import { Magpie } from '../Magpie';
 import { PALETTE } from '../palette';
-import { Backdrop } from '../parts/Backdrop';
 import { Glyph } from '../parts/Glyph';
 import { GroundShadow } from '../parts/GroundShadow';
 import { Stroke } from '../parts/Stroke';
@@ -11,9 +10,8 @@ import { Stroke } from '../parts/Stroke';
 export function LockedScene(): ReactElement {
   return (
     <G>
-      <Backdrop />
-      <GroundShadow x={132} width={184} />
-      <G transform="translate(164 207)">
+      <GroundShadow x={128} width={170} />
+      <G transform="translate(162 207) scale(0.94)">
         <Stroke d="M-29 -84V-110A29 29 0 0 1 29 -110V-84" color={PALETTE.slate} width={16} />
         <Stroke d="M-29 -114A29 29 0 0 1 -8 -138" color={PALETTE.slateLight} width={4.5} />
         <Rect x={-52} y={-86} width={104} height={86} rx={20} fill={PALETTE.goldDark} />

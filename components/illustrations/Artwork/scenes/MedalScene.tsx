@@ -3,7 +3,6 @@ import { Circle, G, Path, Rect } from 'react-native-svg';
 
 import { Magpie } from '../Magpie';
 import { PALETTE } from '../palette';
-import { Backdrop } from '../parts/Backdrop';
 import { GroundShadow } from '../parts/GroundShadow';
 import { Sparkle } from '../parts/Sparkle';
 import { Star } from '../parts/Star';
@@ -12,7 +11,6 @@ import { Stroke } from '../parts/Stroke';
 export function MedalScene(): ReactElement {
   return (
     <G>
-      <Backdrop color={PALETTE.gold} />
       <G transform="translate(156 126)">
         <Path d="M20 -100H46Q52 -100 49 -94L16 -44H-16Z" fill={PALETTE.blueDark} />
         <Path d="M-20 -100H-46Q-52 -100 -49 -94L-16 -44H16Z" fill={PALETTE.red} />
@@ -25,7 +23,7 @@ export function MedalScene(): ReactElement {
         <Stroke d="M-42 -14A44 44 0 0 1 -18 -41" color={PALETTE.cream} width={4} />
       </G>
       <GroundShadow x={82} width={70} />
-      <Magpie pose="standing" expression="laughing" transform="translate(78 205) scale(0.7)" />
+      <Magpie pose="standing" expression="winking" transform="translate(78 205) scale(0.7)" />
       <Sparkle x={72} y={66} radius={11} />
       <Sparkle x={214} y={72} radius={7} />
       <Sparkle x={164} y={202} radius={7} />

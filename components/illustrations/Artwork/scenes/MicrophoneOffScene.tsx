@@ -3,7 +3,6 @@ import { Circle, G } from 'react-native-svg';
 
 import { Magpie } from '../Magpie';
 import { PALETTE } from '../palette';
-import { Backdrop } from '../parts/Backdrop';
 import { GroundShadow } from '../parts/GroundShadow';
 import { StandMicrophone } from '../parts/StandMicrophone';
 import { Stroke } from '../parts/Stroke';
@@ -11,7 +10,6 @@ import { Stroke } from '../parts/Stroke';
 export function MicrophoneOffScene(): ReactElement {
   return (
     <G>
-      <Backdrop color={PALETTE.slate} />
       <GroundShadow x={132} width={156} />
       <Magpie pose="standing" expression="worried" transform="translate(90 205) scale(0.88)" />
       <StandMicrophone transform="translate(180 207)" isMuted />

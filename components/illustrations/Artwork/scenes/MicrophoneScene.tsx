@@ -3,7 +3,6 @@ import { G } from 'react-native-svg';
 
 import { Magpie } from '../Magpie';
 import { PALETTE } from '../palette';
-import { Backdrop } from '../parts/Backdrop';
 import { GroundShadow } from '../parts/GroundShadow';
 import { Sparkle } from '../parts/Sparkle';
 import { StandMicrophone } from '../parts/StandMicrophone';
@@ -12,7 +11,6 @@ import { Stroke } from '../parts/Stroke';
 export function MicrophoneScene(): ReactElement {
   return (
     <G>
-      <Backdrop />
       <GroundShadow x={132} width={156} />
       <Magpie pose="standing" expression="speaking" transform="translate(90 205) scale(0.88)" />
       <StandMicrophone transform="translate(180 207)" />

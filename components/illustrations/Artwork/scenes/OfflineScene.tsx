@@ -3,14 +3,12 @@ import { G, Path } from 'react-native-svg';
 
 import { Magpie } from '../Magpie';
 import { PALETTE } from '../palette';
-import { Backdrop } from '../parts/Backdrop';
 import { GroundShadow } from '../parts/GroundShadow';
 import { Stroke } from '../parts/Stroke';
 
 export function OfflineScene(): ReactElement {
   return (
     <G>
-      <Backdrop color={PALETTE.slate} />
       <GroundShadow x={102} width={84} />
       <G transform="translate(160 68)">
         <Path
@@ -23,11 +21,11 @@ export function OfflineScene(): ReactElement {
         />
         <Stroke
           d="M-27 -4Q-3 -25 21 -4M-17 7Q-3 -5 11 7M-3 18V18.1"
-          color={PALETTE.white}
+          color={PALETTE.slateDark}
           width={6}
         />
-        <Stroke d="M-22 -20L17 21" color={PALETTE.slateLight} width={11} />
-        <Stroke d="M-22 -20L17 21" color={PALETTE.red} width={5.5} />
+        <Stroke d="M-22 -20L17 21" color={PALETTE.slateLight} width={9} />
+        <Stroke d="M-22 -20L17 21" color={PALETTE.red} width={4.5} />
       </G>
       <Stroke
         d="M168 120L165 130M192 120L189 130M177 144L174 154M201 144L198 154M184 168L181 178"

@@ -3,7 +3,6 @@ import { G, Path, Rect } from 'react-native-svg';
 
 import { Magpie } from '../Magpie';
 import { PALETTE } from '../palette';
-import { Backdrop } from '../parts/Backdrop';
 import { Glyph } from '../parts/Glyph';
 import { GroundShadow } from '../parts/GroundShadow';
 import { Sparkle } from '../parts/Sparkle';
@@ -20,7 +19,6 @@ const STEPS = [
 export function PlanScene(): ReactElement {
   return (
     <G>
-      <Backdrop />
       <GroundShadow x={120} width={210} />
       <Path
         d="M182 38Q193 33 202 39T222 40L215 53L222 65Q211 70 202 64T182 63Z"
@@ -31,10 +29,10 @@ export function PlanScene(): ReactElement {
         <G key={glyph} transform={`translate(${x} ${y})`}>
           <Rect y={4} width={STEP_WIDTH} height={BASE_Y - y - 4} rx={10} fill={edge} />
           <Rect width={STEP_WIDTH} height={BASE_Y - y - 5} rx={10} fill={face} />
-          <Glyph name={glyph} color={PALETTE.ink} transform="translate(31 19) scale(0.9)" />
+          <Glyph name={glyph} color={PALETTE.ink} transform="translate(31 20) scale(0.85)" />
         </G>
       ))}
-      <Magpie pose="pointing" expression="speaking" transform="translate(112 132) scale(0.66)" />
+      <Magpie pose="cheering" expression="speaking" transform="translate(116 132) scale(0.64)" />
       <Sparkle x={52} y={58} radius={7} />
     </G>
   );

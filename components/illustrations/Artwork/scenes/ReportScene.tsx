@@ -3,7 +3,6 @@ import { G, Path, Rect } from 'react-native-svg';
 
 import { Magpie } from '../Magpie';
 import { PALETTE } from '../palette';
-import { Backdrop } from '../parts/Backdrop';
 import { Glyph } from '../parts/Glyph';
 import { GroundShadow } from '../parts/GroundShadow';
 import { Sparkle } from '../parts/Sparkle';
@@ -12,7 +11,6 @@ import { Stroke } from '../parts/Stroke';
 export function ReportScene(): ReactElement {
   return (
     <G>
-      <Backdrop />
       <GroundShadow x={124} width={160} />
       <G transform="translate(156 112) rotate(5)">
         <Rect x={-58} y={-74} width={116} height={156} rx={15} fill={PALETTE.whiteShade} />
@@ -26,7 +24,7 @@ export function ReportScene(): ReactElement {
         <Rect x={27} y={10} width={16} height={52} rx={5} fill={PALETTE.green} />
         <Stroke d="M-34 24Q-4 18 20 -5M8 -6L21 -6L20 7" color={PALETTE.greenDark} width={4} />
       </G>
-      <Magpie pose="standing" expression="laughing" transform="translate(74 206) scale(0.7)" />
+      <Magpie pose="standing" expression="speaking" transform="translate(72 206) scale(0.7)" />
       <Sparkle x={68} y={62} radius={11} />
       <Sparkle x={42} y={92} radius={6} />
     </G>

@@ -3,16 +3,14 @@ import { G, Path } from 'react-native-svg';
 
 import { Magpie } from '../Magpie';
 import { PALETTE } from '../palette';
-import { Backdrop } from '../parts/Backdrop';
 import { GroundShadow } from '../parts/GroundShadow';
 import { Sparkle } from '../parts/Sparkle';
 
 export function StreakScene(): ReactElement {
   return (
     <G>
-      <Backdrop color={PALETTE.orange} />
       <GroundShadow x={126} width={156} />
-      <G transform="translate(148 206)">
+      <G transform="translate(156 206) scale(0.96)">
         <Path
           d="M0 0C-40 0 -66 -26 -66 -62C-66 -88 -54 -108 -42 -124Q-39 -127 -37 -123L-29 -108C-26 -140 -12 -166 12 -183Q17 -186 17 -180C16 -140 68 -116 68 -62C68 -26 40 0 0 0Z"
           fill={PALETTE.orange}
@@ -30,7 +28,7 @@ export function StreakScene(): ReactElement {
           fill={PALETTE.goldLight}
         />
       </G>
-      <Magpie pose="standing" expression="laughing" transform="translate(76 206) scale(0.68)" />
+      <Magpie pose="standing" expression="laughing" transform="translate(70 205) scale(0.64)" />
       <Path
         d="M202 50C212 62 210 72 202 72S193 62 202 50ZM92 44C100 54 98 62 92 62S84 54 92 44Z"
         fill={PALETTE.orangeLight}

@@ -3,7 +3,6 @@ import { G, Path, Rect } from 'react-native-svg';
 
 import { Magpie } from '../Magpie';
 import { PALETTE } from '../palette';
-import { Backdrop } from '../parts/Backdrop';
 import { GroundShadow } from '../parts/GroundShadow';
 import { Sparkle } from '../parts/Sparkle';
 import { Star } from '../parts/Star';
@@ -12,7 +11,6 @@ import { Stroke } from '../parts/Stroke';
 export function TrophyScene(): ReactElement {
   return (
     <G>
-      <Backdrop color={PALETTE.gold} />
       <GroundShadow x={120} width={110} />
       <Magpie pose="cheering" expression="laughing" transform="translate(120 126) scale(0.74)" />
       <G transform="translate(120 207)">
