@@ -14,6 +14,7 @@ import type {
   Word,
   WordSegment,
 } from './types';
+import { listVariants } from './variants/listVariants';
 
 /** `text` and `reading` have the same spaces, so their words correspond by index. */
 function createWords(text: string, reading: string): Word[] {
@@ -98,7 +99,7 @@ export function analyzeText(input: string): TextAnalysis {
     words,
     syllables,
     phonemes: syllables.flatMap(({ phonemes }) => phonemes),
-    variants: [],
+    variants: listVariants(spokenSyllables),
     appliedRules: spokenSyllables.flatMap(listAppliedRules),
   };
 }

@@ -1,4 +1,6 @@
 import { classifyBoundary } from './boundaries/classifyBoundary';
+import type { ExceptionTable } from './exceptions/exceptionTable';
+import exceptionTable from './exceptions/exceptionTable.generated.json';
 import { composeSyllable, type SyllableJamo } from './jamo';
 import { normalizeText } from './normalizeText';
 import { spellNumbers } from './numbers/spellNumbers';
@@ -17,12 +19,15 @@ export interface SpokenSyllable extends SyllableJamo {
 
 const END_OF_TEXT: SyllableJamo = { initial: '', medial: '', final: '' };
 
-export function pronounceSyllables(reading: string): SpokenSyllable[] {
-  const syllables = parseSyllables(reading);
+/** `getKinds` returns the kinds of the boundary before the syllable at `index`. */
+export function applyBoundaryKinds(
+  syllables: WrittenSyllable[],
+  getKinds: (index: number) => BoundaryKind[],
+): SpokenSyllable[] {
   let nextInitial = syllables[0]?.initial;
   return syllables.map((written, index) => {
     const next = syllables.at(index + 1);
-    const boundaryKinds: BoundaryKind[] = next ? classifyBoundary(syllables, index + 1) : ['pause'];
+    const boundaryKinds: BoundaryKind[] = next ? getKinds(index + 1) : ['pause'];
     const boundary = applyRules(written.final, next ?? END_OF_TEXT, boundaryKinds[0]);
     const initial = nextInitial;
     nextInitial = boundary.initial;
@@ -36,6 +41,14 @@ export function pronounceSyllables(reading: string): SpokenSyllable[] {
       changes: boundary.changes,
     };
   });
+}
+
+export function pronounceSyllables(
+  reading: string,
+  table: ExceptionTable = exceptionTable,
+): SpokenSyllable[] {
+  const syllables = parseSyllables(reading);
+  return applyBoundaryKinds(syllables, (index) => classifyBoundary(syllables, index, table));
 }
 
 /** The standard pronunciation of `text` in Hangul. Spaces and unscored text are kept. */

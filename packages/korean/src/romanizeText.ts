@@ -1,7 +1,7 @@
 import { normalizeText } from './normalizeText';
 import { spellNumbers } from './numbers/spellNumbers';
-import { replaceSyllables } from './parseSyllables';
 import { pronounceSyllables, type SpokenSyllable } from './pronounce';
+import { applyRules } from './rules/applyRules';
 import { TENSE_BY_LAX } from './rules/consonants';
 
 // prettier-ignore
@@ -20,19 +20,35 @@ const FINAL_LETTERS: Record<string, string> = {
   '': '', ㄱ: 'k', ㄴ: 'n', ㄷ: 't', ㄹ: 'l', ㅁ: 'm', ㅂ: 'p', ㅇ: 'ng',
 };
 
-function romanizeInitial({ initial, written }: SpokenSyllable, previous?: SpokenSyllable): string {
-  if (initial === 'ㄹ' && previous?.final === 'ㄹ') return 'l';
-  return INITIAL_LETTERS[TENSE_BY_LAX.get(written.initial) === initial ? written.initial : initial];
+const PASSIVE_SUFFIX = /[히힌힐힘힙혀혔]/;
+
+/** The letters for the consonants between two syllables of a token. */
+function romanizeBoundary(previous: SpokenSyllable, next: SpokenSyllable): string {
+  const { final } = previous;
+  const change = previous.changes.at(-1);
+  if (final === 'ㄹ' && next.initial === 'ㄹ') return 'll';
+  // ㅎ after a stop is written, except in the suffix -히-: 묵호 mukho, but 잡혀 japyeo.
+  const isHWritten = next.written.initial === 'ㅎ' && !PASSIVE_SUFFIX.test(next.written.character);
+  if (change?.id === 'aspiration' && isHWritten) {
+    return `${FINAL_LETTERS[applyRules(previous.written.final, next.written, 'pause').final]}h`;
+  }
+  // Tensification is not written: 샛별 saetbyeol, 팔당 paldang, 없어 eopseo.
+  if (change && TENSE_BY_LAX.get(change.fromJamo) === change.toJamo) {
+    return (
+      FINAL_LETTERS[change.id === 'linkingS' ? 'ㄷ' : final] + INITIAL_LETTERS[change.fromJamo]
+    );
+  }
+  return FINAL_LETTERS[final] + INITIAL_LETTERS[next.initial];
 }
 
 function romanizeToken(token: string): string {
-  const letters = pronounceSyllables(token).map(
-    (syllable, index, syllables) =>
-      romanizeInitial(syllable, syllables[index - 1]) +
-      MEDIAL_LETTERS[syllable.written.medial] +
-      FINAL_LETTERS[syllable.final],
-  );
-  return replaceSyllables(token, letters);
+  const syllables = pronounceSyllables(token);
+  const letters = syllables.map((syllable, index) => {
+    const next = syllables.at(index + 1);
+    const consonants = next ? romanizeBoundary(syllable, next) : FINAL_LETTERS[syllable.final];
+    return MEDIAL_LETTERS[syllable.written.medial] + consonants;
+  });
+  return INITIAL_LETTERS[syllables[0].initial] + letters.join('');
 }
 
 /** The Revised Romanization of `text`, in lower case. Spaces and unscored text are kept. */

@@ -7,7 +7,7 @@ const ASPIRATED_BY_LAX = createJamoMap('ㄱㄷㅂㅈ', 'ㅋㅌㅍㅊ');
 /** Article 12, items 1, 2 and 4: 놓고 [노코], 닿소 [다쏘], 좋아 [조아]. */
 export function mergeFinalH({ kind, final, initial }: Boundary): SoundChange | null {
   const [remaining, last] = splitFinal(final);
-  if (last !== 'ㅎ' || kind === 'compound') return null;
+  if (last !== 'ㅎ' || kind !== 'regular') return null;
   if (initial === SILENT_INITIAL) {
     return {
       id: 'hDeletion',

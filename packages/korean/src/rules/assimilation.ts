@@ -1,9 +1,10 @@
-import { SILENT_INITIAL } from '../jamo';
+import { SILENT_INITIAL, type SyllableJamo } from '../jamo';
 import { createJamoMap } from './consonants';
 import { changeFinal, changeInitial } from './soundChange';
 import type { Boundary, SoundChange } from './types';
 
 const NASAL_BY_STOP = createJamoMap('ㄱㄷㅂ', 'ㅇㄴㅁ');
+const N_INSERTING_MEDIALS = new Set('ㅣㅑㅒㅕㅖㅛㅠ');
 
 /** Article 18: 국물 [궁물], 합니다 [함니다]. */
 export function nasalizeStop(boundary: Boundary): SoundChange | null {
@@ -28,9 +29,14 @@ export function lateralizeNasal(boundary: Boundary): SoundChange | null {
   return null;
 }
 
+export function canTakeInsertedN({ initial, medial }: SyllableJamo): boolean {
+  return initial === SILENT_INITIAL && N_INSERTING_MEDIALS.has(medial);
+}
+
 /** Article 29 and article 30, item 3: 담요 [담뇨], 나뭇잎 [나문닙]. */
-export function insertN({ kind, final, initial, medial }: Boundary): SoundChange | null {
-  if (kind !== 'nInsertion' || initial !== SILENT_INITIAL) return null;
+export function insertN(boundary: Boundary): SoundChange | null {
+  const { kind, final, medial } = boundary;
+  if (kind !== 'nInsertion' || !canTakeInsertedN(boundary)) return null;
   return {
     id: 'nInsertion',
     fromJamo: '',

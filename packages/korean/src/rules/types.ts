@@ -4,9 +4,8 @@ import type { AppliedRule } from '../types';
  * What spelling does not show about the boundary between two syllables.
  * - `regular`: inside a morpheme, or before a particle, ending or suffix.
  * - `pause`: no sound change crosses the boundary.
- * - `compound`: before a content morpheme (맛없다, 꽃 위).
+ * - `compound`: the final ends a word of its own (맛없다, 꽃 위, 닭고기, 여덟도).
  * - `bilabialCluster`: ㄼ keeps ㅂ (밟다).
- * - `nounCluster`: ㄺ keeps ㄱ even before ㄱ (닭고기).
  * - Any other kind enables the rule with the same id.
  */
 export type BoundaryKind =
@@ -14,7 +13,6 @@ export type BoundaryKind =
   | 'pause'
   | 'compound'
   | 'bilabialCluster'
-  | 'nounCluster'
   | 'letterName'
   | 'liquidNasalization'
   | 'stemTensification'

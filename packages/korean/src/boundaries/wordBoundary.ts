@@ -1,0 +1,42 @@
+import { isInflection } from '../grammar/suffixes';
+import { SILENT_INITIAL } from '../jamo';
+import type { WrittenSyllable } from '../parseSyllables';
+import { TENSE_BY_LAX } from '../rules/consonants';
+
+/** A boundary between two syllables of one token. */
+export interface WordBoundary {
+  previous: WrittenSyllable;
+  next: WrittenSyllable;
+  /** The part of the token before the boundary. */
+  left: string;
+  /** The part of the token after the boundary. */
+  right: string;
+  /** The first two syllables of `right`, with `$` for the second if the word ends before it. */
+  rightPair: string;
+}
+
+/** Longer than any word, and keeps the time linear for text without spaces. */
+const MAX_CONTEXT_LENGTH = 24;
+const VARIABLE_FINALS_BEFORE_LAX = new Set(['', ...'ㄴㄹㅁㅇㅅㄺㄻㅀ']);
+const VARIABLE_FINALS_BEFORE_H = new Set('ㄷㅈㄺ');
+
+function isDecidedBySpelling(final: string, initial: string): boolean {
+  if (final === 'ㄼ') return false;
+  if (initial === SILENT_INITIAL) return final === '';
+  if (initial === 'ㅎ') return !VARIABLE_FINALS_BEFORE_H.has(final);
+  if (TENSE_BY_LAX.has(initial)) return !VARIABLE_FINALS_BEFORE_LAX.has(final);
+  return !(final === 'ㄴ' && initial === 'ㄹ');
+}
+
+/** Returns null where every word with these consonants is pronounced alike. */
+export function createWordBoundary(
+  previous: WrittenSyllable,
+  next: WrittenSyllable,
+): WordBoundary | null {
+  if (isDecidedBySpelling(previous.final, next.initial)) return null;
+  const { token, indexInToken } = next;
+  const left = token.slice(Math.max(0, indexInToken - MAX_CONTEXT_LENGTH), indexInToken);
+  const right = token.slice(indexInToken, indexInToken + MAX_CONTEXT_LENGTH);
+  const rightPair = next.character + (isInflection(right.slice(1)) ? '$' : right[1]);
+  return { previous, next, left, right, rightPair };
+}

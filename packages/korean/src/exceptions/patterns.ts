@@ -1,0 +1,71 @@
+import type { WordBoundary } from '../boundaries/wordBoundary';
+import { canTakeInsertedN } from '../rules/assimilation';
+import { findValue, type SortedRecords } from './sortedRecords';
+
+/** `^` after the first syllable of a word and `~` after a later one, where a suffix can start. */
+function getPosition({ left }: WordBoundary): string {
+  return left.length === 1 ? '^' : '~';
+}
+
+/** The syllable count before the boundary, at most 3, and the final consonant there. */
+function getLeftShape({ left, previous }: WordBoundary): string {
+  return Math.min(left.length, 3) + previous.final;
+}
+
+/** `C` for any final consonant but ㅅ, which can be the link of a compound. */
+function getFinalClass({ previous: { final } }: WordBoundary): string {
+  return final === '' || final === 'ㅅ' ? final : 'C';
+}
+
+/** The initial after the boundary, or `ㅣ` for a vowel that can take an inserted ㄴ. */
+function getOnset({ next }: WordBoundary): string {
+  return canTakeInsertedN(next) ? 'ㅣ' : next.initial;
+}
+
+/** `$` if the word ends with the syllable after the boundary, otherwise `+`. */
+function getEndMarker({ rightPair }: WordBoundary): string {
+  return rightPair[1] === '$' ? '$' : '+';
+}
+
+/** Identifies one word, with or without particles and endings. */
+export function getWordKey({ left, rightPair }: WordBoundary): string {
+  return `^${left}|${rightPair}`;
+}
+
+/** Identifies one exact form of a word, or every form of a verb in -하다. */
+export function getTokenKey({ left, right }: WordBoundary): string {
+  return `^${left}|${right.replace(/(?<=.)[하한할합해했].*/, '하')}.`;
+}
+
+/** The kind codes recorded for the word that contains `boundary`. */
+export function findWord(records: SortedRecords, boundary: WordBoundary): string | undefined {
+  return findValue(records, getTokenKey(boundary)) ?? findValue(records, getWordKey(boundary));
+}
+
+/** The contexts that can decide a boundary, by precedence. The comments show the keys of 물방울. */
+export const PATTERN_TEMPLATES: ((boundary: WordBoundary) => string)[] = [
+  // =물|방
+  ({ left, next }) => `=${left.slice(-2)}|${next.character}`,
+  // C|방울
+  (boundary) => `${getFinalClass(boundary)}|${boundary.rightPair}`,
+  // 1ㄹ|방울
+  (boundary) => `${getLeftShape(boundary)}|${boundary.rightPair}`,
+  // ^물|ㅂ
+  (boundary) => `${getPosition(boundary)}${boundary.previous.character}|${getOnset(boundary)}`,
+  // ^물|방
+  (boundary) => `${getPosition(boundary)}${boundary.previous.character}|${boundary.next.character}`,
+  // ^ㄹ|방+
+  (boundary) =>
+    `${getPosition(boundary)}${boundary.previous.final}|${boundary.next.character}${getEndMarker(boundary)}`,
+  // 1ㄹ|ㅂ+
+  (boundary) => `${getLeftShape(boundary)}|${getOnset(boundary)}${getEndMarker(boundary)}`,
+];
+
+/** The kind codes of the first pattern that matches `boundary`. */
+export function findPattern(patterns: SortedRecords, boundary: WordBoundary): string | undefined {
+  for (const getKey of PATTERN_TEMPLATES) {
+    const codes = findValue(patterns, getKey(boundary));
+    if (codes) return codes;
+  }
+  return undefined;
+}
