@@ -23,6 +23,7 @@ test.each([
 
 test.each([
   [' ㄲ ', 'ㄲ', 'initial'],
+  ['\u1100', 'ㄱ', 'initial'],
   ['ㅘ', 'ㅘ', 'medial'],
   ['ㅇ', 'ㅇ', 'final'],
 ])('%j is the lone jamo %s in the %s position', (input, jamo, position) => {

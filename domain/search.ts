@@ -17,22 +17,21 @@ export type SearchResult =
   | { kind: 'jamo'; jamo: string; position: PhonemePosition }
   | { kind: 'error'; error: 'noHangul' | 'tooLong' };
 
-/** Returns null for text that is not one sound, including a cluster such as ㄳ. */
-function getJamoPosition(text: string): PhonemePosition | null {
-  // An initial ㅇ is silent, so its only sound is the final.
-  if (text === 'ㅇ') return 'final';
-  if (INITIALS.includes(text)) return 'initial';
-  if (MEDIALS.includes(text)) return 'medial';
-  return null;
-}
+/** An initial ㅇ is silent, so its only sound is the final. A cluster such as ㄳ is not a sound. */
+const SOUNDS = [
+  ...INITIALS.map((jamo) => ({ jamo, position: 'initial' as const })),
+  ...MEDIALS.map((jamo) => ({ jamo, position: 'medial' as const })),
+  { jamo: 'ㅇ', position: 'final' as const },
+];
 
 export function parseSearch(input: string): SearchResult {
   const text = normalizeText(input);
   const characters = [...text];
   if (characters.length > MAX_TEXT_LENGTH) return { kind: 'error', error: 'tooLong' };
   if (characters.some(isHangulSyllable)) return { kind: 'text', text };
-  const position = getJamoPosition(text);
-  return position ? { kind: 'jamo', jamo: text, position } : { kind: 'error', error: 'noHangul' };
+  // NFKC equates the compatibility, half-width and conjoining forms of a jamo.
+  const sound = SOUNDS.find(({ jamo }) => jamo.normalize('NFKC') === text.normalize('NFKC'));
+  return sound ? { kind: 'jamo', ...sound } : { kind: 'error', error: 'noHangul' };
 }
 
 export function addRecentSearch(progress: Progress, text: string): Progress {

@@ -55,7 +55,8 @@ export async function createPreferencesStore(
     changes: Partial<Preferences> | null,
     pendingSync: PendingSync,
   ): Promise<void> {
-    const updated = { preferences: { ...record.preferences, ...changes }, pendingSync };
+    const preferences = preferencesSchema.parse({ ...record.preferences, ...changes });
+    const updated = { preferences, pendingSync };
     await storage.write(RECORD_NAME, updated);
     record = updated;
   }

@@ -60,6 +60,8 @@ export function createEventLog(storage: RecordStorage): EventLog {
     },
 
     async append(entry) {
+      // An invalid entry would make its whole page unreadable.
+      logPageSchema.parse([encodeLogEntry(entry)]);
       const page = await getWritablePage(entry.event.date);
       const entries = [...page.entries, entry];
       await storage.write(getPageName(page.date, page.index), entries.map(encodeLogEntry));

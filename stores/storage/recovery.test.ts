@@ -104,6 +104,13 @@ test('a corrupt device record loses no progress', async () => {
   expect(app.progress).toEqual(original.progress);
 });
 
+test('an invalid event is rejected before it can corrupt the log', async () => {
+  const app = await launchTwoDayGuest();
+  const result = { game: 'speed', score: NaN, passedCount: 0 };
+  await expect(app.progressState.recordGameResult(result)).rejects.toThrow('score');
+  expect(await countLoggedAttempts(await launchApp(app.services))).toBe(2);
+});
+
 test('an attempt is read back with every phoneme field', async () => {
   const { services, progressState } = await launchGuest();
   const score = createAttemptScore('딸');
