@@ -11,7 +11,14 @@ export function OverlayHost({ store }: { store: OverlayStore }): ReactNode {
   const { overlays, toasts, closeOverlay, dismissToast } = useStore(store);
   const overlay = overlays.at(0);
   const toast = toasts.at(0);
-  const toastView = toast && <ToastView key={toast.id} {...toast} onTimeout={dismissToast} />;
+  const toastView = toast && (
+    <ToastView
+      key={toast.id}
+      {...toast}
+      edge={overlay ? 'top' : 'bottom'}
+      onTimeout={dismissToast}
+    />
+  );
   if (!overlay) return toastView;
 
   return (

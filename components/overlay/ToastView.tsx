@@ -10,8 +10,8 @@ import type { Toast } from './overlayStore';
 import { useEntranceStyle } from './useEntranceStyle';
 
 const TOAST_DURATION_MS = 3200;
-/** Clears the tab bar and a pinned button. */
-const BOTTOM_OFFSET = 78;
+/** The bottom offset clears the tab bar and a pinned button. */
+const EDGE_OFFSETS = { top: SPACING.xs, bottom: 78 };
 
 const TONE_ICONS: Record<Toast['tone'], IconName> = {
   reward: 'flash',
@@ -20,11 +20,12 @@ const TONE_ICONS: Record<Toast['tone'], IconName> = {
   error: 'alert-circle',
 };
 
-export function ToastView({
-  message,
-  tone,
-  onTimeout,
-}: Toast & { onTimeout: () => void }): ReactNode {
+interface ToastViewProps extends Toast {
+  edge: 'top' | 'bottom';
+  onTimeout: () => void;
+}
+
+export function ToastView({ message, tone, edge, onTimeout }: ToastViewProps): ReactNode {
   const { colors } = useTheme();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -38,7 +39,7 @@ export function ToastView({
 
   return (
     <Animated.View
-      style={[styles.container, { bottom: insets.bottom + BOTTOM_OFFSET }, entranceStyle]}
+      style={[styles.container, { [edge]: insets[edge] + EDGE_OFFSETS[edge] }, entranceStyle]}
     >
       <Row style={[styles.toast, { borderColor: colors[tone] }]}>
         <Icon name={TONE_ICONS[tone]} size={18} color={tone} />
