@@ -1,15 +1,17 @@
 const [expoIgnorePattern, ...otherIgnorePatterns] =
   require('jest-expo/jest-preset').transformIgnorePatterns;
 
+const serverProject = require('./functions/jest.config');
+
 function toRoots(directories) {
   return directories.map((directory) => `<rootDir>/${directory}`);
 }
 
 const logicProject = {
+  ...serverProject,
+  rootDir: __dirname,
   displayName: 'logic',
-  testEnvironment: 'node',
   roots: toRoots(['constants', 'content', 'domain', 'locales', 'packages', 'stores']),
-  transform: { '\\.ts$': ['babel-jest', { presets: ['babel-preset-expo'] }] },
 };
 
 const platformProjects = ['ios', 'android'].map((platform) => ({
