@@ -1,5 +1,3 @@
-import { captureRef } from 'react-native-view-shot';
-
 import { createRecorder } from '../../services/audio/recorder';
 import type { AudioCache, AudioUris, Permissions, Services } from '../../services/types';
 import { createBrowserMicrophone } from './browserMicrophone';
@@ -16,14 +14,7 @@ export function createBrowserServices(permissions: Permissions): Partial<Service
         return Promise.resolve();
       },
     },
-    sharing: {
-      shareViewAsImage: async (viewRef) => {
-        const link = document.createElement('a');
-        link.href = await captureRef(viewRef, { format: 'png', result: 'data-uri' });
-        link.download = 'ttobak.png';
-        link.click();
-      },
-    },
+    sharing: { shareViewAsImage: () => showAlert('A phone opens its share sheet here.') },
   };
 }
 
@@ -53,11 +44,12 @@ function createBrowserPermissions(permissions: Permissions): Permissions {
       return state === 'prompt' ? 'undetermined' : state;
     },
     request: async (name) => (name === 'notifications' ? 'granted' : permissions.request(name)),
-    openSettings: () => {
-      window.alert(
-        'A phone opens Settings here. In a browser, use the site settings, then reload.',
-      );
-      return Promise.resolve();
-    },
+    openSettings: () =>
+      showAlert('A phone opens Settings here. In a browser, use the site settings, then reload.'),
   };
+}
+
+function showAlert(message: string): Promise<void> {
+  window.alert(message);
+  return Promise.resolve();
 }
