@@ -10,7 +10,7 @@ const MAX_ADDED_PHONEME_COUNT = 2;
 
 /** How the transcript differs from the expected pronunciation at one phoneme. */
 export type TranscriptFinding =
-  | { kind: 'substitution' | 'addedVowel'; recognizedJamo: string }
+  | { kind: 'substitution' | 'insertion'; recognizedJamo: string }
   | {
       kind:
         | 'match'
@@ -19,8 +19,8 @@ export type TranscriptFinding =
         | 'omission'
         /** ㄹ between vowels held as [l]: 머리 as 멀리. */
         | 'lateralization'
-        /** A consonant added to this vowel's syllable: 아 as 하 or 안. */
-        | 'addedConsonant'
+        /** A consonant added before this vowel: 아 as 하. */
+        | 'addedInitial'
         /** Most of the word's phonemes differ, so no single one is at fault. */
         | 'differentWord'
         | 'missingWord';
@@ -41,17 +41,15 @@ function isGemination(final: RecognizedPhoneme, next: Phoneme | undefined): bool
   return final.jamo === next?.jamo || ('ㄱㄷㅂ'.includes(final.jamo) && hasLongClosure === true);
 }
 
-function findVowelAddition(
+function findAdditionToVowel(
   { extraBefore, extraAfter }: AlignedPhoneme,
   next: Phoneme | undefined,
 ): TranscriptFinding {
-  if (isLonePhoneme(extraAfter, 'medial') && !isOtherSpeech(extraAfter)) {
-    return { kind: 'addedVowel', recognizedJamo: extraAfter[0].jamo };
-  }
+  const hasAddedVowel = isLonePhoneme(extraAfter, 'medial') && !isOtherSpeech(extraAfter);
   const hasAddedFinal = isLonePhoneme(extraAfter, 'final') && !isGemination(extraAfter[0], next);
-  return {
-    kind: hasAddedFinal || isLonePhoneme(extraBefore, 'initial') ? 'addedConsonant' : 'match',
-  };
+  if (hasAddedVowel || hasAddedFinal)
+    return { kind: 'insertion', recognizedJamo: extraAfter[0].jamo };
+  return { kind: isLonePhoneme(extraBefore, 'initial') ? 'addedInitial' : 'match' };
 }
 
 function comparePhoneme(
@@ -65,13 +63,13 @@ function comparePhoneme(
   const substitution: TranscriptFinding | null = isSameSound(expected.jamo, recognized.jamo)
     ? null
     : { kind: 'substitution', recognizedJamo: recognized.jamo };
-  if (expected.position === 'medial') return substitution ?? findVowelAddition(aligned, next);
+  if (expected.position === 'medial') return substitution ?? findAdditionToVowel(aligned, next);
 
   // Other speech triggers sound changes in the consonant beside it: 밥 밥 is [밥 빱].
   if (isOtherSpeech(extraBefore) || isOtherSpeech(extraAfter)) return { kind: 'match' };
   const addedVowel = extraAfter.find(({ position }) => position === 'medial');
   if (expected.position === 'final' && addedVowel) {
-    return { kind: 'addedVowel', recognizedJamo: addedVowel.jamo };
+    return { kind: 'insertion', recognizedJamo: addedVowel.jamo };
   }
   const isLateralized = expected.jamo === 'ㄹ' && extraBefore.at(-1)?.jamo === 'ㄹ';
   return substitution ?? { kind: isLateralized ? 'lateralization' : 'match' };

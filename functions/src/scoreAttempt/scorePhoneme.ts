@@ -13,7 +13,7 @@ export const MIN_GOOD_SERVICE_SCORE = 85;
 const UNASSESSED_SCORE = 75;
 
 // The highest score of a phoneme with each kind of error.
-const ADDED_VOWEL_SCORE = 20;
+const INSERTION_SCORE = 20;
 const SUBSTITUTION_SCORE = 40;
 const SUBSTITUTION_PENALTY_PER_FEATURE = 5;
 const DIFFERENT_WORD_SCORE = 25;
@@ -66,8 +66,8 @@ function judgeFinding(
   switch (finding.kind) {
     case 'omission':
       return createVerdict('omission', 0);
-    case 'addedVowel':
-      return createVerdict('insertion', isConfident ? ADDED_VOWEL_SCORE : PARTIAL_CREDIT_SCORE, {
+    case 'insertion':
+      return createVerdict('insertion', isConfident ? INSERTION_SCORE : PARTIAL_CREDIT_SCORE, {
         recognizedJamo: finding.recognizedJamo,
       });
     case 'substitution':
@@ -76,7 +76,7 @@ function judgeFinding(
         : createVerdict('distortion', PARTIAL_CREDIT_SCORE);
     case 'lateralization':
       return createVerdict('distortion', PARTIAL_CREDIT_SCORE);
-    case 'addedConsonant':
+    case 'addedInitial':
       return createVerdict('distortion', PARTIAL_CREDIT_SCORE, { isAttributed: false });
     case 'differentWord':
       return createVerdict(
