@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import type { PhonemeScore } from '@ttobak/api';
-import { composeSyllable, decomposeSyllable } from '@ttobak/korean';
+import { analyzeText, composeSyllable, decomposeSyllable } from '@ttobak/korean';
 import { median } from 'es-toolkit';
 import { uniformFloat64 } from 'pure-rand/distribution/uniformFloat64';
 import { mersenne } from 'pure-rand/generator/mersenne';
@@ -21,6 +21,8 @@ import { loadSpeechClips, type SpeechClip } from './speechClips';
 const SNR_DB = 20;
 const NOISE_SEEDS = [1, 2, 3, 4, 5];
 const PHONATIONS = ['lax', 'aspirated', 'tense'] as const;
+
+type ScoredStop = Promise<PhonemeScore | undefined>;
 
 interface StopClip extends SpeechClip {
   phonation: (typeof PHONATIONS)[number];
@@ -63,11 +65,25 @@ function transcodeWithAac(clips: StopClip[]): Promise<StopClip[]> {
   );
 }
 
-async function scoreFirstStop(
+async function scoreFirstStop(samples: Float32Array, text: string): ScoredStop {
+  return (await scoreSamples(createSimulatedAssessor(), samples, text))?.phonemes[0];
+}
+
+/** Puts `prefix` and a pause before the stop. The local assessor supplies only the word timings. */
+async function scoreStopAfterPause(
+  prefix: SpeechClip,
   samples: Float32Array,
   text: string,
-): Promise<PhonemeScore | undefined> {
-  return (await scoreSamples(createSimulatedAssessor(), samples, text))?.phonemes[0];
+): ScoredStop {
+  const assessor: SpeechAssessor = {
+    async assessSpeech(...parameters) {
+      const assessment = await createLocalSpeechAssessor().assessSpeech(...parameters);
+      return assessment && { ...assessment, transcript: null };
+    },
+  };
+  const joinedSamples = Float32Array.from([...prefix.samples, ...samples]);
+  const score = await scoreSamples(assessor, joinedSamples, `${prefix.text}, ${text}`);
+  return score?.phonemes[analyzeText(prefix.text).phonemes.length];
 }
 
 function isFlagged(stop: PhonemeScore | undefined): boolean {
@@ -84,51 +100,25 @@ async function describePhonation(phonation: string, stopClips: StopClip[]): Prom
   };
 }
 
-async function evaluateCondition(condition: string, clips: StopClip[]): Promise<Measurement[]> {
-  const againstTense = await Promise.all(
-    clips
-      .filter(({ phonation }) => phonation !== 'tense')
-      .map(({ samples, tenseText }) => scoreFirstStop(samples, tenseText)),
-  );
-  const againstOwn = await Promise.all(
-    clips.map(({ samples, text }) => scoreFirstStop(samples, text)),
-  );
-  const tenseAgainstOwn = againstOwn.filter((_, index) => clips[index].phonation === 'tense');
-  return [
-    measureRate(
-      `${condition}, lax or aspirated caught against tense`,
-      againstTense.map(isFlagged),
-      { minPercentage: 80 },
-    ),
-    measureRate(`${condition}, flagged against their own text`, againstOwn.map(isFlagged), {
-      maxPercentage: 3,
-    }),
-    measureRate(
-      `${condition}, tense stops alone flagged against their own text`,
-      tenseAgainstOwn.map(isFlagged),
-    ),
-  ];
-}
-
-/** The local assessor supplies the word timings. Without a transcript, only the audio can flag a stop. */
-async function evaluateStopsAfterPauses(clips: SpeechClip[]): Promise<Measurement> {
-  const localAssessor = createLocalSpeechAssessor();
-  const assessor: SpeechAssessor = {
-    async assessSpeech(samples, referenceText) {
-      const assessment = await localAssessor.assessSpeech(samples, referenceText);
-      return assessment && { ...assessment, transcript: null };
-    },
-  };
-  const stops: PhonemeScore[] = [];
-  for (const { samples, text } of clips.filter(({ kind }) => kind === 'sentence')) {
-    const laterPhonemes = (await scoreSamples(assessor, samples, text))?.phonemes.slice(1) ?? [];
-    stops.push(...laterPhonemes.filter(({ voiceOnsetTimeMs }) => voiceOnsetTimeMs !== undefined));
+async function evaluateCondition(
+  condition: string,
+  clips: StopClip[],
+  scoreStop = scoreFirstStop,
+): Promise<Measurement[]> {
+  const caught: boolean[] = [];
+  const flagged: boolean[] = [];
+  for (const { samples, text, tenseText, phonation } of clips) {
+    flagged.push(isFlagged(await scoreStop(samples, text)));
+    if (phonation !== 'tense') caught.push(isFlagged(await scoreStop(samples, tenseText)));
   }
-  return measureRate(
-    'Measured stops after a pause, flagged against their own text',
-    stops.map(isFlagged),
-    { maxPercentage: 3 },
-  );
+  const flaggedTense = flagged.filter((_, index) => clips[index].phonation === 'tense');
+  return [
+    measureRate(`${condition}, lax or aspirated caught against tense`, caught, {
+      minPercentage: 80,
+    }),
+    measureRate(`${condition}, flagged against their own text`, flagged, { maxPercentage: 3 }),
+    measureRate(`${condition}, tense stops flagged against their own text`, flaggedTense),
+  ];
 }
 
 /**
@@ -139,11 +129,16 @@ export async function evaluateVoiceOnsetTime(dataDirectory: string): Promise<Mea
   const clips = await loadSpeechClips(dataDirectory);
   const stopClips = listStopClips(clips);
   const noisyClips = NOISE_SEEDS.flatMap((seed) => addNoise(stopClips, seed));
+  const wordClips = stopClips.filter(({ kind }) => kind !== 'sentence');
   return [
     ...(await Promise.all(PHONATIONS.map((phonation) => describePhonation(phonation, stopClips)))),
     ...(await evaluateCondition('Original', stopClips)),
     ...(await evaluateCondition('AAC', await transcodeWithAac(stopClips))),
     ...(await evaluateCondition(`${SNR_DB} dB SNR, ${NOISE_SEEDS.length} seeds`, noisyClips)),
-    await evaluateStopsAfterPauses(clips),
+    ...(await evaluateCondition(
+      'Words after another word and a pause',
+      wordClips,
+      (samples, text) => scoreStopAfterPause(wordClips[0], samples, text),
+    )),
   ];
 }

@@ -2,10 +2,17 @@ import { encodeWav } from '../audio/wav';
 import { SAMPLE_RATE_HZ, type SpeechAssessor } from '../speech';
 import type { AzureConfig } from './config';
 import { parseAssessedWords, parseTranscript } from './recognitionResponse';
-import { DEFAULT_TIMEOUT_MS, sendAzureRequest } from './request';
+import { sendAzureRequest } from './request';
 
 const RECOGNITION_PATH =
   '/speech/recognition/conversation/cognitiveservices/v1?language=ko-KR&format=detailed&profanity=raw';
+
+interface AssessorOptions {
+  /** For each attempt of each of the two requests. */
+  timeoutMs?: number;
+  /** Receives each response body before it is parsed. */
+  onResponse?: (body: unknown) => void;
+}
 
 function encodeAssessmentHeader(referenceText: string): string {
   const parameters = {
@@ -24,8 +31,14 @@ function encodeAssessmentHeader(referenceText: string): string {
  */
 export function createAzureSpeechAssessor(
   getConfig: () => AzureConfig,
-  timeoutMs = DEFAULT_TIMEOUT_MS,
+  { timeoutMs, onResponse }: AssessorOptions = {},
 ): SpeechAssessor {
+  async function readBody(response: Response): Promise<unknown> {
+    const body: unknown = await response.json();
+    onResponse?.(body);
+    return body;
+  }
+
   return {
     async assessSpeech(samples, referenceText) {
       const { key, recognitionOrigin } = getConfig();
@@ -47,14 +60,14 @@ export function createAzureSpeechAssessor(
             ...headers,
             'Pronunciation-Assessment': encodeAssessmentHeader(referenceText),
           },
-          readResponse: async (response) => parseAssessedWords(await response.json()),
+          readResponse: async (response) => parseAssessedWords(await readBody(response)),
         }),
         // A failure is already logged, and the attempt can be scored without the transcript.
         sendAzureRequest({
           ...request,
           operation: 'speech recognition',
           headers,
-          readResponse: async (response) => parseTranscript(await response.json()),
+          readResponse: async (response) => parseTranscript(await readBody(response)),
         }).catch(() => null),
       ]);
       return words && { words, transcript };

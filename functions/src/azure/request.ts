@@ -3,7 +3,7 @@ import { warn } from 'firebase-functions/logger';
 import pRetry from 'p-retry';
 
 /** Two attempts and the delay between them take under 15 s of the app's 20 s. */
-export const DEFAULT_TIMEOUT_MS = 7000;
+const DEFAULT_TIMEOUT_MS = 7000;
 const MIN_RETRY_DELAY_MS = 200;
 
 interface AzureRequest<Result> {
@@ -12,7 +12,7 @@ interface AzureRequest<Result> {
   url: string;
   headers: Record<string, string>;
   body: string | Uint8Array<ArrayBuffer>;
-  timeoutMs: number;
+  timeoutMs?: number;
   readResponse: (response: Response) => Promise<Result>;
 }
 
@@ -27,7 +27,7 @@ export class AzureError extends Error {
 }
 
 async function sendAttempt<Result>(request: AzureRequest<Result>): Promise<Result> {
-  const { url, headers, body, timeoutMs, readResponse } = request;
+  const { url, headers, body, timeoutMs = DEFAULT_TIMEOUT_MS, readResponse } = request;
   const signal = AbortSignal.timeout(timeoutMs);
   try {
     // Following a redirect would send the key to another host.

@@ -3,7 +3,7 @@ import { escape } from 'es-toolkit';
 
 import type { SpeechSynthesizer } from '../speech';
 import type { AzureConfig } from './config';
-import { AzureError, DEFAULT_TIMEOUT_MS, sendAzureRequest } from './request';
+import { AzureError, sendAzureRequest } from './request';
 
 const VOICE_NAMES: Record<Voice, string> = {
   female: 'ko-KR-SunHiNeural',
@@ -13,7 +13,14 @@ const VOICE_NAMES: Record<Voice, string> = {
 /** Control characters, lone surrogates and noncharacters, which include all that XML forbids. */
 const NON_XML_CHARACTERS = /[\p{Control}\p{Surrogate}\p{Noncharacter_Code_Point}]/gu;
 
-function createSsml(text: string, voice: Voice, rate: number): string {
+interface SynthesisRequest {
+  text: string;
+  voice: Voice;
+  rate: number;
+  outputFormat: string;
+}
+
+function createSsml({ text, voice, rate }: SynthesisRequest): string {
   const escapedText = escape(text.replace(NON_XML_CHARACTERS, ' '));
   // The rate is a plain multiplier: "60%" would mean 60% faster.
   const content = rate === 1 ? escapedText : `<prosody rate="${rate}">${escapedText}</prosody>`;
@@ -26,28 +33,34 @@ async function readAudio(response: Response): Promise<Uint8Array> {
   return audio;
 }
 
+export function requestSynthesis(
+  { key, synthesisOrigin }: AzureConfig,
+  request: SynthesisRequest,
+): Promise<Uint8Array> {
+  return sendAzureRequest({
+    operation: 'speech synthesis',
+    url: `${synthesisOrigin}/cognitiveservices/v1`,
+    headers: {
+      'Ocp-Apim-Subscription-Key': key,
+      'Content-Type': 'application/ssml+xml',
+      'X-Microsoft-OutputFormat': request.outputFormat,
+      'User-Agent': 'ttobak',
+    },
+    body: createSsml(request),
+    readResponse: readAudio,
+  });
+}
+
 /** `getConfig` is called for each request: a secret is readable only inside a handler. */
-export function createAzureSpeechSynthesizer(
-  getConfig: () => AzureConfig,
-  timeoutMs = DEFAULT_TIMEOUT_MS,
-): SpeechSynthesizer {
+export function createAzureSpeechSynthesizer(getConfig: () => AzureConfig): SpeechSynthesizer {
   return {
     mimeType: 'audio/mpeg',
-    synthesizeSpeech(text, voice, rate) {
-      const { key, synthesisOrigin } = getConfig();
-      return sendAzureRequest({
-        operation: 'speech synthesis',
-        url: `${synthesisOrigin}/cognitiveservices/v1`,
-        headers: {
-          'Ocp-Apim-Subscription-Key': key,
-          'Content-Type': 'application/ssml+xml',
-          'X-Microsoft-OutputFormat': 'audio-24khz-48kbitrate-mono-mp3',
-          'User-Agent': 'ttobak',
-        },
-        body: createSsml(text, voice, rate),
-        timeoutMs,
-        readResponse: readAudio,
-      });
-    },
+    synthesizeSpeech: (text, voice, rate) =>
+      requestSynthesis(getConfig(), {
+        text,
+        voice,
+        rate,
+        outputFormat: 'audio-24khz-48kbitrate-mono-mp3',
+      }),
   };
 }

@@ -7,6 +7,8 @@ import type { Replacement } from './replacements';
 const GAP_COST = 10;
 /** Below `GAP_COST`, so that the phonemes of a partly read text stay with the words that were read. */
 const UNREAD_WORD_GAP_COST = 8;
+/** Above `GAP_COST`, so that in 무루 운전 the extra ㅜ is the one added to 물. */
+const EXTRA_WORD_GAP_COST = 10.5;
 const SUBSTITUTION_COST_BY_DISTANCE = [0, 5, 7, 9];
 /** For a final consonant paired with an initial one. */
 const POSITION_COST = 3;
@@ -108,7 +110,7 @@ function findCheapestPath(
       const next = recognized.at(recognizedIndex);
       if (expected && next) extendPath(path, 'pair', 1, 1, getPairCost(expected, next));
       if (expected) extendPath(path, 'omitted', 1, 0, GAP_COST);
-      if (next) extendPath(path, 'extra', 0, 1, GAP_COST);
+      if (next) extendPath(path, 'extra', 0, 1, next.isFirstVowel ? EXTRA_WORD_GAP_COST : GAP_COST);
       if (wordLength > 0)
         extendPath(path, 'omitted', wordLength, 0, wordLength * UNREAD_WORD_GAP_COST);
       for (const { startIndex, endIndex, jamo, requiredJamo } of variants) {

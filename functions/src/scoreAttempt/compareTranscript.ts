@@ -41,6 +41,16 @@ function isGemination(final: RecognizedPhoneme, next: Phoneme | undefined): bool
   return final.jamo === next?.jamo || ('ㄱㄷㅂ'.includes(final.jamo) && hasLongClosure === true);
 }
 
+/** A jamo that is spelled as expected was changed only by a rule, so it is no evidence of an error. */
+function findSubstitution(
+  expected: Phoneme,
+  { jamo, position, writtenJamo }: RecognizedPhoneme,
+): TranscriptFinding | null {
+  const isSpelledAsExpected = expected.position === position && expected.jamo === writtenJamo;
+  if (isSpelledAsExpected || isSameSound(expected.jamo, jamo)) return null;
+  return { kind: 'substitution', recognizedJamo: jamo };
+}
+
 function findAdditionToVowel(
   { extraBefore, extraAfter }: AlignedPhoneme,
   next: Phoneme | undefined,
@@ -60,9 +70,7 @@ function comparePhoneme(
   const { recognized, extraBefore, extraAfter } = aligned;
   if (recognized === 'variant') return { kind: 'variant' };
   if (recognized === 'omitted') return { kind: 'omission' };
-  const substitution: TranscriptFinding | null = isSameSound(expected.jamo, recognized.jamo)
-    ? null
-    : { kind: 'substitution', recognizedJamo: recognized.jamo };
+  const substitution = findSubstitution(expected, recognized);
   if (expected.position === 'medial') return substitution ?? findAdditionToVowel(aligned, next);
 
   // Other speech triggers sound changes in the consonant beside it: 밥 밥 is [밥 빱].

@@ -1,3 +1,5 @@
+import { range } from 'es-toolkit';
+
 /** Each feature lists groups of jamo. Two jamo differ in a feature when no group has both. */
 type Feature = string[];
 
@@ -14,26 +16,27 @@ const VOWEL_FEATURES: Record<string, Feature> = {
   backnessAndRounding: ['ㅣㅟㅢㅐㅔㅒㅖㅙㅚㅞ', 'ㅡㅓㅕㅝㅏㅑㅘ', 'ㅜㅠㅗㅛ'],
 };
 
-/** For each jamo of `features`, its group in each feature. */
-function listFeatureValues(features: Record<string, Feature>): [string, string[]][] {
-  const groups = Object.values(features).flat();
-  return [...new Set(groups.join(''))].map((jamo) => [
-    jamo,
-    groups.filter((group) => group.includes(jamo)),
-  ]);
-}
+const FEATURE_COUNT = 3;
+const GROUPS = [...Object.values(CONSONANT_FEATURES), ...Object.values(VOWEL_FEATURES)].flat();
+const FIRST_JAMO_CODE = 'ㄱ'.charCodeAt(0);
+const ALL_JAMO = range(FIRST_JAMO_CODE, 'ㅣ'.charCodeAt(0) + 1).map((code) =>
+  String.fromCharCode(code),
+);
 
-const FEATURE_VALUES = Object.fromEntries(
-  [CONSONANT_FEATURES, VOWEL_FEATURES].flatMap(listFeatureValues),
+/** Tabulated, because an alignment compares every expected phoneme with every recognized one. */
+const DISTANCES = ALL_JAMO.map((first) =>
+  ALL_JAMO.map(
+    (second) =>
+      FEATURE_COUNT -
+      GROUPS.filter((group) => group.includes(first) && group.includes(second)).length,
+  ),
 );
 
 /** The number of features, 0 to 3, in which two spoken jamo differ. */
-export function getPhoneticDistance(firstJamo: string, secondJamo: string): number {
-  const first = FEATURE_VALUES[firstJamo];
-  const second = FEATURE_VALUES[secondJamo];
-  return first.reduce((count, value, index) => count + Number(value !== second[index]), 0);
+export function getPhoneticDistance(first: string, second: string): number {
+  return DISTANCES[first.charCodeAt(0) - FIRST_JAMO_CODE][second.charCodeAt(0) - FIRST_JAMO_CODE];
 }
 
-export function isSameSound(firstJamo: string, secondJamo: string): boolean {
-  return getPhoneticDistance(firstJamo, secondJamo) === 0;
+export function isSameSound(first: string, second: string): boolean {
+  return getPhoneticDistance(first, second) === 0;
 }

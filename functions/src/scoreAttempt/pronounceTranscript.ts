@@ -1,7 +1,15 @@
-import { analyzeText, type Phoneme, type Syllable, type TextAnalysis } from '@ttobak/korean';
+import {
+  analyzeText,
+  decomposeSyllable,
+  type Phoneme,
+  type Syllable,
+  type TextAnalysis,
+} from '@ttobak/korean';
 import { minBy } from 'es-toolkit';
 
 export interface RecognizedPhoneme extends Pick<Phoneme, 'jamo' | 'position'> {
+  /** The jamo at this position of the transcript's spelling, before any sound change. */
+  writtenJamo: string;
   /** True for the first vowel of a word of the transcript. */
   isFirstVowel: boolean;
 }
@@ -36,7 +44,7 @@ export function pronounceTranscript(
       : { before: expected.syllables[expectedIndex - 1], after: expected.syllables[expectedIndex] };
   });
 
-  return syllables.flatMap(({ wordIndex }, index) => {
+  return syllables.flatMap(({ written, wordIndex }, index) => {
     const isFirstSyllable = wordIndex !== syllables[index - 1]?.wordIndex;
     return [
       ...boundaries[index].after.phonemes.filter(({ position }) => position !== 'final'),
@@ -44,6 +52,7 @@ export function pronounceTranscript(
     ].map(({ jamo, position }) => ({
       jamo,
       position,
+      writtenJamo: decomposeSyllable(written)[position],
       isFirstVowel: isFirstSyllable && position === 'medial',
     }));
   });
