@@ -32,8 +32,12 @@ export interface Recording {
   segments: SpeechSegment[];
 }
 
-function getSpeechThresholdDb(levels: Float32Array): number {
-  const peakDb = Math.max(...levels);
+/** The highest level that lasts `MIN_SPEECH_MS` in total, which a knock on the phone does not. */
+function getPeakDb(levels: Float32Array): number {
+  return levels.toSorted().at(-MIN_SPEECH_MS / FRAME_MS) ?? -Infinity;
+}
+
+function getSpeechThresholdDb(levels: Float32Array, peakDb: number): number {
   // Recorders and codecs add digital silence, which says nothing about the room's noise.
   const noiseDb = getPercentile(
     levels.filter((level) => level > MAX_DIGITAL_SILENCE_LEVEL_DB),
@@ -47,7 +51,8 @@ function getSpeechThresholdDb(levels: Float32Array): number {
 /** Finds speech by its level. Returns no segments for a silent recording. */
 export function detectSpeechSegments(samples: Float32Array): SpeechSegment[] {
   const levels = measureLevels(samples, FRAME_MS);
-  const thresholdDb = getSpeechThresholdDb(levels);
+  const peakDb = getPeakDb(levels);
+  const thresholdDb = getSpeechThresholdDb(levels, peakDb);
   const candidates: (SpeechSegment & { activeMs: number })[] = [];
   levels.forEach((level, frameIndex) => {
     if (level < thresholdDb) return;
@@ -61,7 +66,7 @@ export function detectSpeechSegments(samples: Float32Array): SpeechSegment[] {
     }
   });
   // A breath or handling noise has no vowel.
-  const minVowelDb = Math.max(...levels) - MAX_VOWEL_LEVEL_UNDER_PEAK_DB;
+  const minVowelDb = peakDb - MAX_VOWEL_LEVEL_UNDER_PEAK_DB;
   return candidates
     .filter(({ activeMs, endMs }) => activeMs >= MIN_SPEECH_MS && endMs > BUTTON_PRESS_END_MS)
     .filter(

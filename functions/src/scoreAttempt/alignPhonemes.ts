@@ -9,9 +9,9 @@ const GAP_COST = 10;
 const UNREAD_WORD_GAP_COST = 8;
 /** Above `GAP_COST`, so that in 무루 운전 the extra ㅜ is the one added to 물. */
 const EXTRA_WORD_GAP_COST = 10.5;
-const SUBSTITUTION_COST_BY_DISTANCE = [0, 5, 7, 9];
-/** For a final consonant paired with an initial one. */
-const POSITION_COST = 3;
+const SUBSTITUTION_COST_BY_DISTANCE = [0, 4, 6, 8];
+/** For a final paired with an initial. Above a near substitution, so 학교 as 하교 lacks the final. */
+const POSITION_COST = 5;
 /** Above zero, so that the standard form wins a tie. */
 const VARIANT_COST = 0.5;
 
