@@ -3,7 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Billing, BillingPlan, Purchase } from '../services/types';
 
 export const BILLING_MODES = ['success', 'cancel', 'failure', 'pending', 'unavailable'] as const;
-export type BillingMode = (typeof BILLING_MODES)[number];
+type BillingMode = (typeof BILLING_MODES)[number];
 
 interface FakeBillingState {
   /** `failure` rejects `purchase` and `restore`. `unavailable` also hides the plans. */
