@@ -1,0 +1,69 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { CompletionScreen } from '../../components/CompletionScreen';
+import { Button, Card, Row, Text } from '../../components/ui';
+import { WordButtons } from '../../components/WordButtons';
+import type { ListeningSummary } from '../../domain/listeningDrill';
+import { useTranslation } from '../../hooks/useAppearance';
+
+interface DrillCompleteViewProps {
+  summary: ListeningSummary;
+  onRestart: () => void;
+  onClose: () => void;
+}
+
+export function DrillCompleteView({
+  summary: { roundCount, correctCount, longestStreak, missedSets },
+  onRestart,
+  onClose,
+}: DrillCompleteViewProps): ReactNode {
+  const { t } = useTranslation();
+  const outcome = correctCount === roundCount ? 'perfect' : 'partial';
+  return (
+    <CompletionScreen
+      artwork={outcome === 'perfect' ? 'trophy' : 'listening'}
+      title={t(`listening.complete.${outcome}.title`)}
+      body={t(`listening.complete.${outcome}.body`)}
+      stats={[
+        {
+          icon: 'checkmark-circle',
+          color: 'success',
+          value: t('common.countOf', { done: correctCount, total: roundCount }),
+          label: t('listening.complete.correctCount'),
+        },
+        {
+          icon: 'flame',
+          color: 'streak',
+          value: `${longestStreak}`,
+          label: t('listening.complete.longestStreak'),
+        },
+      ]}
+      footer={
+        <Row gap="md" align="stretch">
+          <Button
+            variant="secondary"
+            icon="refresh"
+            label={t('listening.complete.again')}
+            onPress={onRestart}
+            style={styles.button}
+          />
+          <Button label={t('common.done')} onPress={onClose} style={styles.button} />
+        </Row>
+      }
+    >
+      {missedSets.length > 0 && (
+        <Card>
+          <Text role="heading" variant="label" color="onSurfaceVariant">
+            {t('listening.complete.review')}
+          </Text>
+          {missedSets.map(({ id, words }) => (
+            <WordButtons key={id} words={words} />
+          ))}
+        </Card>
+      )}
+    </CompletionScreen>
+  );
+}
+
+const styles = StyleSheet.create({ button: { flex: 1 } });
