@@ -1,9 +1,12 @@
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
+import { Platform } from 'react-native';
 
 import { createDevServices } from './services/createDevServices';
+import { addBrowserStyles } from './shell/addBrowserStyles';
 import { DevShell } from './shell/DevShell';
 
 const services = createDevServices();
+if (Platform.OS === 'web') addBrowserStyles();
 
 registerRootComponent(() => createElement(DevShell, { services }));

@@ -22,7 +22,7 @@ export function ApproximateScoreLabel({
 
   if (scoreCount === expiredScoreCount) return null;
   return (
-    <View style={[styles.label, { top: insets.top }]}>
+    <View testID="dev-overlay" style={[styles.label, { top: insets.top }]}>
       <Text style={styles.text}>Approximate score: local assessor</Text>
     </View>
   );

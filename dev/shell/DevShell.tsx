@@ -20,6 +20,7 @@ export function DevShell({ services }: { services: DevServices }): ReactElement 
       <Pressable
         role="button"
         aria-label="Open dev menu"
+        testID="dev-overlay"
         style={styles.handle}
         onPress={() => setIsMenuOpen(true)}
       >

@@ -1,6 +1,6 @@
 import { defineConfig } from '@playwright/test';
 
-import { getLaunchOptions } from '../support/browser';
+import { getLaunchOptions, getMetroServer } from '../support/browser';
 
 const LARGE_PHONE = { viewport: { width: 430, height: 932 }, insets: { top: 54, bottom: 28 } };
 const SMALL_PHONE = { viewport: { width: 360, height: 640 }, insets: { top: 24, bottom: 0 } };
@@ -26,11 +26,5 @@ export default defineConfig({
     launchOptions: getLaunchOptions(),
   },
   projects: Object.entries(VARIANTS).map(([name, use]) => ({ name, use })),
-  webServer: {
-    command: 'npx expo start dev --port 8081 --host localhost',
-    cwd: '../..',
-    env: { EXPO_OFFLINE: '1' },
-    port: 8081,
-    reuseExistingServer: true,
-  },
+  webServer: { ...getMetroServer(8081), reuseExistingServer: true },
 });

@@ -21,3 +21,13 @@ export function collectConsoleProblems(page: Page) {
   });
   return problems;
 }
+
+/** A Playwright `webServer` that serves the dev entry. */
+export function getMetroServer(port: number) {
+  return {
+    command: `npx expo start dev --port ${port} --host localhost`,
+    cwd: process.cwd(),
+    env: { EXPO_OFFLINE: '1', EXPO_UNSTABLE_HEADLESS: '1' },
+    port,
+  };
+}
