@@ -1,3 +1,5 @@
+import { type ChildProcess, spawn } from 'node:child_process';
+import { once } from 'node:events';
 import { parseArgs } from 'node:util';
 
 import devConfig from '../firebase.dev.json';
@@ -26,32 +28,36 @@ function writeLanConfig(): Promise<string> {
   });
 }
 
+/** Stops all servers when one exits or a signal arrives, and resolves when all have exited. */
+async function superviseServers(servers: ChildProcess[]): Promise<void> {
+  function stopServers(): void {
+    // A second signal would make the Firebase CLI exit without stopping its Java process.
+    for (const server of servers) if (!server.killed) server.kill('SIGINT');
+  }
+
+  for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, stopServers);
+  await Promise.all(servers.map((server) => once(server, 'exit').finally(stopServers)));
+}
+
 async function runDevServers(isLanEnabled: boolean): Promise<void> {
   const stopWatching = await watchFunctions(getDevFunctionsBundle(FUNCTIONS_DIRECTORY));
   const configPath = isLanEnabled ? await writeLanConfig() : 'firebase.dev.json';
 
-  // tsx would convert a static import to CommonJS, in which this package does not work.
-  const { concurrently } = await import('concurrently');
-  const { result } = concurrently(
-    [
-      {
-        command: `firebase emulators:start ${EMULATOR_ARGUMENTS.join(' ')} --config ${configPath}`,
-        env: { ...EMULATOR_ENVIRONMENT, ...process.env },
-      },
-      {
-        command: `expo start dev --port 8081 --host ${isLanEnabled ? 'lan' : 'localhost'}`,
-        // In offline mode, Expo needs neither an account nor its servers.
-        env: { EXPO_OFFLINE: '1', ...process.env },
-      },
-    ],
-    // Expo needs the terminal for its QR code and keyboard commands.
-    { raw: true, killOthersOn: ['success', 'failure'], successCondition: 'first' },
-  );
-  // A command that fails has printed its own error.
-  await result.catch(() => {
-    process.exitCode = 1;
-  });
+  const servers = [
+    spawn('firebase', ['emulators:start', ...EMULATOR_ARGUMENTS, '--config', configPath], {
+      stdio: ['ignore', 'inherit', 'inherit'],
+      env: { ...EMULATOR_ENVIRONMENT, ...process.env },
+    }),
+    spawn('expo', ['start', 'dev', '--host', isLanEnabled ? 'lan' : 'localhost'], {
+      // Expo needs the terminal for its QR code and keyboard commands.
+      stdio: 'inherit',
+      // In offline mode, Expo needs neither an account nor its servers.
+      env: { EXPO_OFFLINE: '1', ...process.env },
+    }),
+  ];
+  await superviseServers(servers);
   await stopWatching();
+  if (servers.some(({ exitCode }) => exitCode)) process.exitCode = 1;
 }
 
 const { values } = parseArgs({ options: { phone: { type: 'boolean', default: false } } });

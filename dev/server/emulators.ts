@@ -19,6 +19,8 @@ export const EMULATOR_ENVIRONMENT = {
   FUNCTIONS_DISCOVERY_TIMEOUT: '120',
   // The emulator starts a process for each concurrent call, so a burst finishes sooner if queued.
   FUNCTIONS_EMULATOR_PARALLEL: String(Math.max(2, availableParallelism())),
+  // Shortens the start of each of those processes.
+  NODE_COMPILE_CACHE: path.resolve('node_modules/.cache/node'),
 };
 
 export function getDevFunctionsBundle(outputDirectory: string): FunctionsBundle {
