@@ -13,8 +13,8 @@ async function runEmulatorTests(jestArguments: string[]): Promise<void> {
     extraCodebases: { loopback: 'tests/emulator/loopbackFunctions.ts' },
     environment: {
       APP_STORE_PRIVATE_KEY: generateAppStoreKey(),
-      // The load test needs all of its calls in flight at once.
-      FUNCTIONS_EMULATOR_PARALLEL: '50',
+      // In the load test, 10 calls wait for the speech server while the others are refused.
+      FUNCTIONS_EMULATOR_PARALLEL: '11',
     },
   });
 }

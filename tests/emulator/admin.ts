@@ -4,7 +4,7 @@ import { getFirestore } from 'firebase-admin/firestore';
 /** Connects the Admin SDK to the emulators for the duration of the calling test file. */
 export function setUpAdminApp() {
   beforeAll(() => {
-    initializeApp({ projectId: process.env.GCLOUD_PROJECT });
+    initializeApp();
   });
   afterAll(async () => {
     await getFirestore().terminate();

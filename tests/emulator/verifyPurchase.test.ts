@@ -210,6 +210,12 @@ describe('Google Play only', () => {
     expect(await readEntitlement()).toEqual(ENTITLEMENT);
   });
 
+  test('a token that Google Play no longer keeps is expired', async () => {
+    servers.playStore.failure = 410;
+
+    expect(await verifyPurchase(setPlayStorePurchase())).toEqual({ result: { status: 'expired' } });
+  });
+
   test('a change of plan revokes the replaced purchase from another account', async () => {
     const previousOwner = await createUser();
     const replaced = setPlayStorePurchase();

@@ -45,6 +45,8 @@ export function createFirestoreCounterStore({ origin, auth }: GoogleApi): Counte
           url: `${origin}/v1/${documentsPath}:commit`,
           data: { writes },
           timeout: COMMIT_TIMEOUT_MS,
+          // The default, node-fetch, would be loaded during an instance's first call.
+          fetchImplementation: fetch,
         });
         const { writeResults } = commitResponseSchema.parse(response.data);
         return writeResults.map(({ transformResults }) => transformResults[0].integerValue);
