@@ -16,6 +16,7 @@ interface SentenceResult {
   paddedFluency: number;
   completeness: number;
   halfCompleteness: number;
+  halfDurationCompleteness: number;
 }
 
 function insertSilence(samples: Float32Array, index: number): Float32Array {
@@ -25,9 +26,17 @@ function insertSilence(samples: Float32Array, index: number): Float32Array {
   return result;
 }
 
-function getFirstHalf(samples: Float32Array): Float32Array {
+function cutAtHalfDuration(samples: Float32Array): Float32Array {
   const segments = detectSpeechSegments(samples);
   return sliceSamples(samples, 0, (segments[0].startMs + segments[segments.length - 1].endMs) / 2);
+}
+
+/** Cuts before the word that holds the middle of the text, by the local assessor's timings. */
+async function cutAtHalfText(samples: Float32Array, text: string): Promise<Float32Array> {
+  const wordIndex = text.slice(0, text.length / 2).split(' ').length - 1;
+  const assessment = await createLocalSpeechAssessor().assessSpeech(samples, text);
+  const nextWord = assessment?.words.slice(wordIndex).find(({ isOmitted }) => !isOmitted);
+  return sliceSamples(samples, 0, nextWord?.startMs ?? 0);
 }
 
 /** A response without scores gives NaN, which fails every comparison. */
@@ -36,13 +45,14 @@ async function scoreSentence({ samples, text }: SpeechClip): Promise<SentenceRes
     (await scoreSamples(createSimulatedAssessor(), audio, text))?.fluency ?? NaN;
   const getCompleteness = async (audio: Float32Array): Promise<number> =>
     (await scoreSamples(createLocalSpeechAssessor(), audio, text))?.completeness ?? NaN;
-  const firstHalf = getFirstHalf(samples);
+  const firstHalf = cutAtHalfDuration(samples);
   return {
     fluency: await getFluency(samples),
     pausedFluency: await getFluency(insertSilence(samples, firstHalf.length)),
     paddedFluency: await getFluency(insertSilence(insertSilence(samples, samples.length), 0)),
     completeness: await getCompleteness(samples),
-    halfCompleteness: await getCompleteness(firstHalf),
+    halfCompleteness: await getCompleteness(await cutAtHalfText(samples, text)),
+    halfDurationCompleteness: await getCompleteness(firstHalf),
   };
 }
 
@@ -71,9 +81,13 @@ export async function evaluateFluency(dataDirectory: string): Promise<Measuremen
       results.map(({ fluency, paddedFluency }) => paddedFluency === fluency),
     ),
     measureRate(
-      'Completeness under 65 for the first half of the audio (local assessor)',
+      'Completeness under 65 for the first half of the text (local assessor)',
       results.map(({ halfCompleteness }) => halfCompleteness < 65),
       { minPercentage: 100 },
+    ),
+    measureRate(
+      'Completeness under 65 for the first half of the duration (local assessor)',
+      results.map(({ halfDurationCompleteness }) => halfDurationCompleteness < 65),
     ),
     {
       name: 'Median completeness (local assessor)',

@@ -111,8 +111,9 @@ function findCheapestPath(
       if (expected && next) extendPath(path, 'pair', 1, 1, getPairCost(expected, next));
       if (expected) extendPath(path, 'omitted', 1, 0, GAP_COST);
       if (next) extendPath(path, 'extra', 0, 1, next.isFirstVowel ? EXTRA_WORD_GAP_COST : GAP_COST);
-      if (wordLength > 0)
+      if (wordLength > 0) {
         extendPath(path, 'omitted', wordLength, 0, wordLength * UNREAD_WORD_GAP_COST);
+      }
       for (const { startIndex, endIndex, jamo, requiredJamo } of variants) {
         if (hasJamoAt(recognized, recognizedIndex, requiredJamo)) {
           extendPath(path, 'variant', endIndex - startIndex, jamo.length, VARIANT_COST);
@@ -135,13 +136,12 @@ export function alignPhonemes(
   while (path.previous) {
     const { previous, lastStep, expectedCount } = path;
     const phoneme = recognized[previous.recognizedCount];
-    if (lastStep === 'extra') extras[expectedCount].unshift(phoneme);
-    else
-      counterparts.fill(
-        lastStep === 'pair' ? phoneme : lastStep,
-        previous.expectedCount,
-        expectedCount,
-      );
+    if (lastStep === 'extra') {
+      extras[expectedCount].unshift(phoneme);
+    } else {
+      const counterpart = lastStep === 'pair' ? phoneme : lastStep;
+      counterparts.fill(counterpart, previous.expectedCount, expectedCount);
+    }
     path = previous;
   }
   return counterparts.map((counterpart, index) => ({

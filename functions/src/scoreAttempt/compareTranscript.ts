@@ -35,10 +35,15 @@ function isLonePhoneme(extra: RecognizedPhoneme[], position: Phoneme['position']
   return extra.length === 1 && extra[0].position === position;
 }
 
-/** True when `final` only lengthens the consonant after it: 아빠 as 압빠, 어머니 as 엄머니. */
-function isGemination(final: RecognizedPhoneme, next: Phoneme | undefined): boolean {
+/** True when `added` only lengthens the sound before or after it: 아빠 as 아아빠 or 압빠. */
+function isLengthening(
+  added: RecognizedPhoneme,
+  vowel: Phoneme,
+  next: Phoneme | undefined,
+): boolean {
+  if (added.jamo === vowel.jamo || added.jamo === next?.jamo) return true;
   const hasLongClosure = next?.patternTags.some((tag) => tag === 'tense' || tag === 'aspirated');
-  return final.jamo === next?.jamo || ('ㄱㄷㅂ'.includes(final.jamo) && hasLongClosure === true);
+  return 'ㄱㄷㅂ'.includes(added.jamo) && hasLongClosure === true;
 }
 
 /** A jamo that is spelled as expected was changed only by a rule, so it is no evidence of an error. */
@@ -52,13 +57,14 @@ function findSubstitution(
 }
 
 function findAdditionToVowel(
+  vowel: Phoneme,
   { extraBefore, extraAfter }: AlignedPhoneme,
   next: Phoneme | undefined,
 ): TranscriptFinding {
-  const hasAddedVowel = isLonePhoneme(extraAfter, 'medial') && !isOtherSpeech(extraAfter);
-  const hasAddedFinal = isLonePhoneme(extraAfter, 'final') && !isGemination(extraAfter[0], next);
-  if (hasAddedVowel || hasAddedFinal)
+  const hasAddition = isLonePhoneme(extraAfter, 'medial') || isLonePhoneme(extraAfter, 'final');
+  if (hasAddition && !isOtherSpeech(extraAfter) && !isLengthening(extraAfter[0], vowel, next)) {
     return { kind: 'insertion', recognizedJamo: extraAfter[0].jamo };
+  }
   return { kind: isLonePhoneme(extraBefore, 'initial') ? 'addedInitial' : 'match' };
 }
 
@@ -71,7 +77,8 @@ function comparePhoneme(
   if (recognized === 'variant') return { kind: 'variant' };
   if (recognized === 'omitted') return { kind: 'omission' };
   const substitution = findSubstitution(expected, recognized);
-  if (expected.position === 'medial') return substitution ?? findAdditionToVowel(aligned, next);
+  if (expected.position === 'medial')
+    return substitution ?? findAdditionToVowel(expected, aligned, next);
 
   // Other speech triggers sound changes in the consonant beside it: 밥 밥 is [밥 빱].
   if (isOtherSpeech(extraBefore) || isOtherSpeech(extraAfter)) return { kind: 'match' };
@@ -97,7 +104,22 @@ function generalizeWordFindings(findings: TranscriptFinding[]): TranscriptFindin
   );
 }
 
-/** One finding for each of `analysis.phonemes`, or null when `transcript` has no Hangul. */
+/** Leaving out a word alters the sound changes of the consonants beside it. */
+function excuseNeighboursOfMissingWords(
+  findings: TranscriptFinding[],
+  phonemes: Phoneme[],
+): TranscriptFinding[] {
+  const isMissing = (index: number): boolean => findings[index]?.kind === 'missingWord';
+  return findings.map((finding, index) => {
+    const isNeighbour = !isMissing(index) && (isMissing(index - 1) || isMissing(index + 1));
+    return isNeighbour && phonemes[index].position !== 'medial' ? { kind: 'match' } : finding;
+  });
+}
+
+/**
+ * One finding for each of `analysis.phonemes`. Returns null when `transcript` has no Hangul, or has
+ * Latin letters, whose unknown pronunciation would look like an omission: TV를 for 티비를.
+ */
 export function compareTranscript(
   analysis: TextAnalysis,
   transcript: string,
@@ -105,7 +127,7 @@ export function compareTranscript(
 ): TranscriptFinding[] | null {
   const { phonemes, syllables } = analysis;
   const recognized = pronounceTranscript(transcript, analysis);
-  if (recognized.length === 0) return null;
+  if (recognized.length === 0 || /[a-z]/i.test(transcript)) return null;
   const findings = alignPhonemes(analysis, recognized, replacements).map((aligned, index) =>
     comparePhoneme(phonemes[index], aligned, phonemes.at(index + 1)),
   );
@@ -113,5 +135,6 @@ export function compareTranscript(
     findings,
     (_, index) => syllables[phonemes[index].syllableIndex].wordIndex,
   );
-  return [...findingsByWord.values()].flatMap(generalizeWordFindings);
+  const wordFindings = [...findingsByWord.values()].flatMap(generalizeWordFindings);
+  return excuseNeighboursOfMissingWords(wordFindings, phonemes);
 }

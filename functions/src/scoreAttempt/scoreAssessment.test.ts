@@ -75,8 +75,9 @@ describe('correct speech', () => {
     ['a filler', '밥 주세요', '밥 어 주세요'],
     ['a repeated word', '밥 주세요', '밥 밥 주세요'],
     ['unscored text read aloud', 'iPhone을 샀어요', '아이폰을 샀어요'],
+    ['a longer vowel', '아빠', '아아빠'],
     ['a longer closure', '아빠', '압빠'],
-    ['a transcript without Hangul', '오케이', 'OK'],
+    ['a loanword transcribed in Latin letters', '티비를 봐요', 'TV를 봐요'],
     ['a failed recognition', '사과', null],
   ])('accepts %s', (_name, text, transcript) => {
     expect(listErrors(text, transcript)).toEqual([]);
@@ -121,6 +122,10 @@ describe('unread words', () => {
   test('omits a word that is missing from the transcript and scored low', () => {
     const editWords = (words) => Object.assign(words.at(-1), { score: 20 });
     expect(listErrors('아니요 네', '아니요', { editWords })).toEqual(unreadErrors);
+  });
+
+  test('blames no neighbour of a skipped word for a new sound change', () => {
+    expect(listErrors('법 이전에 모두', '법 모두')).toEqual([]);
   });
 
   test('keeps a word that only the service heard', () => {
