@@ -1,0 +1,78 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Artwork } from '../../components/illustrations/Artwork';
+import { Button, Column, Message, Row, Screen, ScreenHeader } from '../../components/ui';
+import { SPACING } from '../../constants/layout';
+import { MINIMAL_PAIR_SETS } from '../../content/minimalPairs';
+import { getPatternStat } from '../../domain/diagnosis';
+import { getCommonConfusions, getWeakestSounds } from '../../domain/sounds';
+import { useTranslation } from '../../hooks/useAppearance';
+import { useProgress } from '../../hooks/useStores';
+import type { ScreenProps } from '../navigation/routes';
+import { ConfusionList } from './ConfusionList';
+import { createPatternSession } from './createPatternSession';
+import { PatternOverview } from './PatternOverview';
+import { PatternScoreCard } from './PatternScoreCard';
+import { WeakSoundList } from './WeakSoundList';
+
+export function PatternScreen({ navigation, route }: ScreenProps<'Pattern'>): ReactNode {
+  const { pattern } = route.params;
+  const { t } = useTranslation();
+  const { progress, today } = useProgress((state) => state);
+  const stat = getPatternStat(progress, pattern);
+
+  function openPractice(): void {
+    navigation.push('Practice', { session: createPatternSession(pattern, progress, today) });
+  }
+
+  function openListeningDrill(): void {
+    const sets = MINIMAL_PAIR_SETS.filter((set) => set.pattern === pattern);
+    navigation.push('Listening', { minimalPairSetIds: sets.map(({ id }) => id) });
+  }
+
+  return (
+    <Screen
+      header={<ScreenHeader title={t(`patterns.${pattern}`)} />}
+      footer={
+        <Row gap="md" align="stretch">
+          <Button
+            variant="secondary"
+            icon="ear"
+            label={t('listening.title')}
+            onPress={openListeningDrill}
+            style={styles.button}
+          />
+          <Button
+            icon="mic"
+            label={t('learn.sound.practise')}
+            onPress={openPractice}
+            style={styles.button}
+          />
+        </Row>
+      }
+    >
+      <PatternOverview pattern={pattern} />
+      {stat.sampleCount > 0 ? (
+        <>
+          <PatternScoreCard stat={stat} />
+          <WeakSoundList sounds={getWeakestSounds(progress, pattern)} />
+          <ConfusionList confusions={getCommonConfusions(progress, pattern)} />
+        </>
+      ) : (
+        <Column justify="center" style={styles.emptyState}>
+          <Message
+            artwork={<Artwork name="emptyChart" size={140} />}
+            title={t('progress.pattern.empty.title')}
+            body={t('progress.pattern.empty.body')}
+          />
+        </Column>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { flex: 1, paddingHorizontal: SPACING.sm },
+  emptyState: { flexGrow: 1, paddingHorizontal: SPACING.lg },
+});
