@@ -3,7 +3,8 @@ import { readFileSync } from 'node:fs';
 
 import { FUNCTIONS_REGION } from '@ttobak/api';
 
-const { FIREBASE_AUTH_EMULATOR_HOST, FUNCTIONS_EMULATOR_HOST, GCLOUD_PROJECT } = process.env;
+const AUTH_URL = `http://${process.env.FIREBASE_AUTH_EMULATOR_HOST}/identitytoolkit.googleapis.com`;
+const FUNCTIONS_URL = `http://${process.env.FUNCTIONS_EMULATOR_HOST}/${process.env.GCLOUD_PROJECT}`;
 
 async function postJson(url, body, headers = {}) {
   const response = await fetch(url, {
@@ -17,21 +18,18 @@ async function postJson(url, body, headers = {}) {
 /** Signs in to a new Google account, and resolves with its `uid` and `idToken`. */
 export async function createUser() {
   const googleIdToken = JSON.stringify({ sub: randomUUID() });
-  const { localId, idToken } = await postJson(
-    `http://${FIREBASE_AUTH_EMULATOR_HOST}/identitytoolkit.googleapis.com/v1/accounts:signInWithIdp?key=test`,
-    {
-      requestUri: 'http://localhost',
-      postBody: String(new URLSearchParams({ providerId: 'google.com', id_token: googleIdToken })),
-      returnSecureToken: true,
-    },
-  );
+  const { localId, idToken } = await postJson(`${AUTH_URL}/v1/accounts:signInWithIdp?key=test`, {
+    requestUri: 'http://localhost',
+    postBody: String(new URLSearchParams({ providerId: 'google.com', id_token: googleIdToken })),
+    returnSecureToken: true,
+  });
   return { uid: localId, idToken };
 }
 
 /** Resolves with the callable protocol's response body: `{ result }` or `{ error }`. */
 export function callFunction(functionName, data, { idToken, forwardedFor } = {}) {
   return postJson(
-    `http://${FUNCTIONS_EMULATOR_HOST}/${GCLOUD_PROJECT}/${FUNCTIONS_REGION}/${functionName}`,
+    `${FUNCTIONS_URL}/${FUNCTIONS_REGION}/${functionName}`,
     { data },
     {
       ...(idToken && { Authorization: `Bearer ${idToken}` }),
