@@ -1,17 +1,15 @@
 import type { ReactNode } from 'react';
 
-import { IconTile, Row, Text } from './ui';
+import { Text } from './ui';
 
 export function Wordmark({ size }: { size: number }): ReactNode {
+  const fontProps = { variant: 'display', size, language: 'en', allowFontScaling: false } as const;
   return (
-    <Row justify="center">
-      <Text role="heading" variant="display" size={size} language="en" allowFontScaling={false}>
-        Ttobak
+    <Text role="heading" {...fontProps}>
+      Ttobak
+      <Text color="reward" {...fontProps}>
+        .
       </Text>
-      <Row gap="xs">
-        <IconTile glyph="또" size={size} />
-        <IconTile glyph="박" size={size} color="reward" />
-      </Row>
-    </Row>
+    </Text>
   );
 }

@@ -14,6 +14,7 @@ export function LanguageStep({ navigation }: StepProps): ReactNode {
     <StepLayout
       stepNumber={1}
       artwork="language"
+      hasTallContent
       title={t('onboarding.language.title')}
       body={t('onboarding.language.body')}
       footer={

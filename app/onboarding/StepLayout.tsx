@@ -1,9 +1,10 @@
 import { range } from 'es-toolkit';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
-import { Artwork, type ArtworkName } from '../../components/illustrations/Artwork';
-import { IconButton, Message, Row, Screen, SegmentedBar, Text } from '../../components/ui';
+import type { ArtworkName } from '../../components/illustrations/Artwork';
+import { ScreenHero } from '../../components/ScreenHero';
+import { IconButton, Row, Screen, SegmentedBar, Text } from '../../components/ui';
 import { MIN_TOUCH_SIZE, SPACING } from '../../constants/layout';
 import { useTheme, useTranslation } from '../../hooks/useAppearance';
 import { useIsCompactScreen } from '../../hooks/useIsCompactScreen';
@@ -18,6 +19,8 @@ interface StepLayoutProps {
   body: string;
   footer: ReactNode;
   children: ReactNode;
+  /** Shrinks the hero, so that `children` fit without scrolling. */
+  hasTallContent?: boolean;
   onBack?: () => void;
 }
 
@@ -28,10 +31,12 @@ export function StepLayout({
   body,
   footer,
   children,
+  hasTallContent = false,
   onBack,
 }: StepLayoutProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const { height } = useWindowDimensions();
   const isCompact = useIsCompactScreen();
   const segmentColors = range(STEP_COUNT).map((index) =>
     index < stepNumber ? colors.primary : colors.progressTrack,
@@ -57,11 +62,12 @@ export function StepLayout({
       footer={footer}
       contentStyle={isCompact ? styles.compactContent : styles.content}
     >
-      <Message
-        artwork={<Artwork name={artwork} size={isCompact ? 96 : 190} />}
-        titleVariant={isCompact ? 'title' : 'headline'}
+      <ScreenHero
+        artwork={artwork}
+        artworkSize={height / (hasTallContent ? 6.5 : 4.5)}
         title={title}
         body={body}
+        isCondensed={isCompact && hasTallContent}
       />
       {children}
     </Screen>

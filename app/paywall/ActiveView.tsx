@@ -38,7 +38,7 @@ export function ActiveView({ planId, outcome }: ActiveViewProps): ReactNode {
   );
 
   return (
-    <PaywallLayout footer={footer}>
+    <PaywallLayout hasTallContent footer={footer}>
       <Card>
         <Column gap="xs">
           <Row isWrapping justify="space-between">

@@ -3,26 +3,30 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { FeatureRow } from '../../components/FeatureRow';
-import { Artwork } from '../../components/illustrations/Artwork';
 import { ThemePreview } from '../../components/ThemePreview';
 import { Card, Column, Row, Screen, ScreenHeader, Text } from '../../components/ui';
 import { RADIUS } from '../../constants/layout';
 import { useTranslation } from '../../hooks/useAppearance';
 import { useIsCompactScreen } from '../../hooks/useIsCompactScreen';
-import { useEntitlement } from '../../hooks/useStores';
 import { LegalLinks } from '../legal/LegalLinks';
+import { PaywallHero } from './PaywallHero';
 
 interface PaywallLayoutProps {
   footer?: ReactNode;
   /** Shown below the benefits. */
   children?: ReactNode;
+  /** Condenses the hero, so that `children` fit without scrolling. */
+  hasTallContent?: boolean;
 }
 
 /** The parts that every state of the paywall shares. */
-export function PaywallLayout({ footer, children }: PaywallLayoutProps): ReactNode {
+export function PaywallLayout({
+  footer,
+  children,
+  hasTallContent = false,
+}: PaywallLayoutProps): ReactNode {
   const { t } = useTranslation();
   const isCompact = useIsCompactScreen();
-  const isPlus = useEntitlement((state) => state.isPlus);
 
   return (
     <Screen
@@ -30,12 +34,7 @@ export function PaywallLayout({ footer, children }: PaywallLayoutProps): ReactNo
       footer={footer}
       contentStyle={styles.content}
     >
-      <Row gap="md" style={styles.hero}>
-        <Artwork name="plus" size={isCompact ? 88 : 150} />
-        <Text variant={isCompact ? 'subtitle' : 'title'} color="reward" style={styles.tagline}>
-          {t(isPlus ? 'paywall.active.tagline' : 'paywall.tagline')}
-        </Text>
-      </Row>
+      <PaywallHero isCondensed={isCompact || hasTallContent} />
       <Card radius={RADIUS.card}>
         <FeatureRow
           icon="flash"
@@ -67,6 +66,4 @@ export function PaywallLayout({ footer, children }: PaywallLayoutProps): ReactNo
 
 const styles = StyleSheet.create({
   content: { paddingTop: 0, paddingBottom: 0 },
-  hero: { flexGrow: 1 },
-  tagline: { flex: 1 },
 });

@@ -44,7 +44,7 @@ export function PlansView({ plans, checkout }: PlansViewProps): ReactNode {
   );
 
   return (
-    <PaywallLayout footer={footer}>
+    <PaywallLayout hasTallContent footer={footer}>
       <Column role="radiogroup" gap="sm">
         {plans.map((plan) => (
           <OptionRow
