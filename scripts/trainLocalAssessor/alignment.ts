@@ -1,6 +1,10 @@
 import type { Syllable } from '@ttobak/korean';
 import { range } from 'es-toolkit';
 
+import {
+  computeLogLikelihoods,
+  type Gaussian,
+} from '../../dev/functions/localAssessor/acousticModel';
 import type { CepstralFrame } from '../../dev/functions/localAssessor/features';
 import { getPhone, SILENCE_STATE_INDEX } from '../../dev/functions/localAssessor/phones';
 import { type Arc, findBestPath } from '../../dev/functions/localAssessor/viterbi';
@@ -42,7 +46,14 @@ function createAlignmentGraph(syllables: Syllable[]): Arc[] {
   );
 }
 
-export function alignByViterbi(syllables: Syllable[], logLikelihoods: Float32Array[]): Alignment {
+export function alignByViterbi(
+  syllables: Syllable[],
+  features: Float64Array[],
+  states: Gaussian[][],
+): Alignment {
+  const usedIndexes = new Set([SILENCE_STATE_INDEX, ...syllables.flatMap(getStateIndexes)]);
+  const usedStates = states.map((mixture, index) => (usedIndexes.has(index) ? mixture : []));
+  const logLikelihoods = computeLogLikelihoods(usedStates, features);
   return findBestPath(createAlignmentGraph(syllables), logLikelihoods).flatMap(
     ({ arc, startFrame, endFrame }) => range(startFrame, endFrame).map(() => arc.stateIndexes[0]),
   );

@@ -1,6 +1,7 @@
 import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
+import type { AssessorModel } from '../../dev/functions/localAssessor/acousticModel';
 import { loadSpeechClips } from '../evaluate/speechClips';
 import { synthesizeUtterances } from './synthesizeUtterances';
 import { trainAcousticModel } from './trainAcousticModel';
@@ -24,12 +25,12 @@ function roundParameter(_key: string, value: unknown): unknown {
 
 async function writeModel(dataDirectory: string | undefined): Promise<void> {
   if (!dataDirectory) throw new Error('Expected arguments: <data directory>');
-  const clips = await loadSpeechClips(dataDirectory);
-  const model = trainAcousticModel([...clips, ...(await synthesizeUtterances(dataDirectory))]);
+  const model: AssessorModel = {
+    human: trainAcousticModel(await loadSpeechClips(dataDirectory)),
+    synthetic: trainAcousticModel(await synthesizeUtterances(dataDirectory)),
+  };
   await writeFile(MODEL_PATH, `${JSON.stringify({ ...ATTRIBUTION, ...model }, roundParameter)}\n`);
-  console.log(
-    `Wrote ${model.states.length} states and ${model.states.flat().length} Gaussians to ${MODEL_PATH}`,
-  );
+  console.log(`Wrote ${MODEL_PATH}`);
 }
 
 void writeModel(process.argv.at(2));

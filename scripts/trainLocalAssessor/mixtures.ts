@@ -1,8 +1,9 @@
 import { maxBy, orderBy } from 'es-toolkit';
 
 import {
-  createGaussianLogDensity,
+  computeDensityTerms,
   type Gaussian,
+  getLogDensity,
 } from '../../dev/functions/localAssessor/acousticModel';
 
 const MIN_FRAMES_PER_GAUSSIAN = 40;
@@ -10,15 +11,15 @@ const SPLIT_STANDARD_DEVIATIONS = 0.2;
 /** Variances are shrunk toward the global variance, which has the weight of this many frames. */
 const VARIANCE_PRIOR_FRAMES = 20;
 
-export function computeMean(vectors: number[][]): number[] {
-  const totals = vectors[0].map(() => 0);
+export function computeMean(vectors: Float64Array[]): number[] {
+  const totals = Array.from(vectors[0], () => 0);
   for (const vector of vectors) {
     for (let index = 0; index < totals.length; index++) totals[index] += vector[index];
   }
   return totals.map((total) => total / vectors.length);
 }
 
-export function computeVariance(vectors: number[][]): number[] {
+export function computeVariance(vectors: Float64Array[]): number[] {
   const mean = computeMean(vectors);
   const totals = mean.map(() => 0);
   for (const vector of vectors) {
@@ -30,7 +31,7 @@ export function computeVariance(vectors: number[][]): number[] {
 }
 
 export function fitGaussian(
-  features: number[][],
+  features: Float64Array[],
   weight: number,
   globalVariance: number[],
 ): Gaussian {
@@ -60,15 +61,15 @@ export function growMixture(mixture: Gaussian[], gaussianCount: number): Gaussia
 /** One step of hard EM. Components with too few frames are dropped, unless that leaves none. */
 export function refitMixture(
   mixture: Gaussian[],
-  features: number[][],
+  features: Float64Array[],
   globalVariance: number[],
 ): Gaussian[] {
   const clusters = mixture.map((gaussian) => ({
-    getLogDensity: createGaussianLogDensity(gaussian),
-    members: new Array<number[]>(),
+    terms: computeDensityTerms(gaussian),
+    members: new Array<Float64Array>(),
   }));
   for (const feature of features) {
-    maxBy(clusters, (cluster) => cluster.getLogDensity(feature))?.members.push(feature);
+    maxBy(clusters, ({ terms }) => getLogDensity(terms, feature))?.members.push(feature);
   }
   const refitted = clusters
     .filter(({ members }) => members.length >= MIN_FRAMES_PER_GAUSSIAN)

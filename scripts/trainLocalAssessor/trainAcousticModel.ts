@@ -2,11 +2,7 @@ import { analyzeText, type Syllable } from '@ttobak/korean';
 import { range } from 'es-toolkit';
 import { xoroshiro128plus } from 'pure-rand/generator/xoroshiro128plus';
 
-import {
-  type AcousticModel,
-  computeLogLikelihoods,
-  type Gaussian,
-} from '../../dev/functions/localAssessor/acousticModel';
+import { type AcousticModel, type Gaussian } from '../../dev/functions/localAssessor/acousticModel';
 import { computeCepstra, computeFeatures } from '../../dev/functions/localAssessor/features';
 import { STATE_COUNT } from '../../dev/functions/localAssessor/phones';
 import { alignByViterbi, type Alignment, alignUniformly } from './alignment';
@@ -26,11 +22,14 @@ export interface Utterance {
 interface TrainingExample {
   syllables: Syllable[];
   /** The features of the recording, then those of its augmented copies. */
-  featureSequences: number[][][];
+  featureSequences: Float64Array[][];
 }
 
-function groupFeaturesByState(examples: TrainingExample[], alignments: Alignment[]): number[][][] {
-  const featuresByState = range(STATE_COUNT).map((): number[][] => []);
+function groupFeaturesByState(
+  examples: TrainingExample[],
+  alignments: Alignment[],
+): Float64Array[][] {
+  const featuresByState = range(STATE_COUNT).map((): Float64Array[] => []);
   examples.forEach(({ featureSequences }, exampleIndex) => {
     for (const features of featureSequences) {
       alignments[exampleIndex].forEach((stateIndex, frameIndex) => {
@@ -51,7 +50,7 @@ function trainStates(examples: TrainingExample[], initialAlignments: Alignment[]
 
   for (const gaussianCount of GAUSSIAN_COUNTS) {
     const alignments = examples.map(({ syllables, featureSequences }) =>
-      alignByViterbi(syllables, computeLogLikelihoods(states, featureSequences[0])),
+      alignByViterbi(syllables, featureSequences[0], states),
     );
     states = groupFeaturesByState(examples, alignments).map((features, stateIndex) => {
       let mixture = growMixture(states[stateIndex], gaussianCount);
@@ -69,7 +68,9 @@ export function trainAcousticModel(utterances: Utterance[]): AcousticModel {
   const random = xoroshiro128plus(AUGMENTATION_SEED);
   const cleanCepstra = utterances.map(({ samples }) => computeCepstra(samples));
   const speechFrames = cleanCepstra.flat().filter((frame) => frame.isSpeech);
-  const priorCepstralMean = computeMean(speechFrames.map((frame) => frame.coefficients));
+  const priorCepstralMean = computeMean(
+    speechFrames.map((frame) => new Float64Array(frame.coefficients)),
+  );
 
   const examples = utterances.map(({ text, samples }, index) => ({
     syllables: analyzeText(text).syllables,

@@ -8,10 +8,9 @@ import {
 import { getPhone, PHONES, SILENCE_STATE_INDEX } from './phones';
 import type { Arc } from './viterbi';
 
-// Log-likelihood penalties for departing from the reference text.
-const PHONE_EDIT_PENALTY = 45;
-const SYLLABLE_DELETION_PENALTY = 20;
-const SYLLABLE_INSERTION_PENALTY = 60;
+// Costs relative to that of substituting, inserting or deleting one phone.
+const SYLLABLE_DELETION_COST = 1;
+const SYLLABLE_INSERTION_COST = 2;
 
 /** One node before each of the initial, the medial, the final and the optional pause. */
 const NODES_PER_SYLLABLE = PHONEME_POSITIONS.length + 1;
@@ -47,12 +46,13 @@ function createPositionArcs(
   { phonemes, wordIndex }: GraphSyllable,
   position: PhonemePosition,
   fromNode: number,
+  editPenalty: number,
 ): DecodingArc[] {
   const expectedPhoneme = phonemes.find((phoneme) => phoneme.position === position) ?? null;
   const expectedPhone = expectedPhoneme && getPhone(expectedPhoneme);
   const phones = PHONES.filter((phone) => phone.position === position);
   const isVowel = position === 'medial';
-  const editPenalty = isVowel && !expectedPhone ? SYLLABLE_INSERTION_PENALTY : PHONE_EDIT_PENALTY;
+  const editCost = isVowel && !expectedPhone ? SYLLABLE_INSERTION_COST : 1;
 
   return (isVowel ? phones : [...phones, null]).map((phone) => {
     const isMatch = phone === expectedPhone;
@@ -62,17 +62,21 @@ function createPositionArcs(
       fromNode,
       toNode: fromNode + 1,
       stateIndexes: phone?.stateIndexes ?? [],
-      penalty: isMatch ? 0 : editPenalty,
+      penalty: isMatch ? 0 : editCost * editPenalty,
       label: { wordIndex, position, recognizedJamo, expectedPhoneme },
     };
   });
 }
 
-function createSyllableArcs(syllable: GraphSyllable, fromNode: number): DecodingArc[] {
-  const skipPenalty = syllable.phonemes.length > 0 ? SYLLABLE_DELETION_PENALTY : 0;
+function createSyllableArcs(
+  syllable: GraphSyllable,
+  fromNode: number,
+  editPenalty: number,
+): DecodingArc[] {
+  const skipPenalty = syllable.phonemes.length > 0 ? SYLLABLE_DELETION_COST * editPenalty : 0;
   return [
     ...PHONEME_POSITIONS.flatMap((position, offset) =>
-      createPositionArcs(syllable, position, fromNode + offset),
+      createPositionArcs(syllable, position, fromNode + offset, editPenalty),
     ),
     ...createOptionalPauseArcs(fromNode + PHONEME_POSITIONS.length),
     { fromNode, toNode: fromNode + NODES_PER_SYLLABLE, stateIndexes: [], penalty: skipPenalty },
@@ -83,7 +87,7 @@ function createSyllableArcs(syllable: GraphSyllable, fromNode: number): Decoding
  * Builds a graph whose only path without a penalty is the reference. Any phone can be substituted,
  * a consonant inserted or deleted, a syllable deleted, and one syllable inserted after each word.
  */
-export function createDecodingGraph(syllables: Syllable[]): DecodingArc[] {
+export function createDecodingGraph(syllables: Syllable[], editPenalty: number): DecodingArc[] {
   const graphSyllables = syllables.flatMap((syllable, index): GraphSyllable[] => {
     const { wordIndex } = syllable;
     const isWordEnd = syllables.at(index + 1)?.wordIndex !== wordIndex;
@@ -92,7 +96,7 @@ export function createDecodingGraph(syllables: Syllable[]): DecodingArc[] {
   return [
     ...createOptionalPauseArcs(0),
     ...graphSyllables.flatMap((syllable, index) =>
-      createSyllableArcs(syllable, 1 + index * NODES_PER_SYLLABLE),
+      createSyllableArcs(syllable, 1 + index * NODES_PER_SYLLABLE, editPenalty),
     ),
   ];
 }

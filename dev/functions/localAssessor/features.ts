@@ -66,12 +66,14 @@ function computeDeltas(frames: number[][]): number[][] {
 }
 
 /** Returns one vector a frame: mean-normalized MFCCs and their first and second derivatives. */
-export function computeFeatures(cepstra: CepstralFrame[], priorMean: number[]): number[][] {
+export function computeFeatures(cepstra: CepstralFrame[], priorMean: number[]): Float64Array[] {
   const cepstralMean = estimateCepstralMean(cepstra, priorMean);
   const normalized = cepstra.map(({ coefficients }) =>
     coefficients.map((value, index) => value - cepstralMean[index]),
   );
   const deltas = computeDeltas(normalized);
   const deltaDeltas = computeDeltas(deltas);
-  return normalized.map((frame, index) => frame.concat(deltas[index], deltaDeltas[index]));
+  return normalized.map(
+    (frame, index) => new Float64Array(frame.concat(deltas[index], deltaDeltas[index])),
+  );
 }

@@ -1,23 +1,36 @@
 import { analyzeText } from '@ttobak/korean';
+import { sumBy } from 'es-toolkit';
 
 import type { SpeechAssessment, SpeechAssessor } from '../../../functions/src/speech';
-import { type AcousticModel, computeLogLikelihoods } from './acousticModel';
-import { createDecodingGraph } from './decodingGraph';
+import { type AssessorModel, computeLogLikelihoods, getMaxLogLikelihood } from './acousticModel';
+import { decodeSpeech } from './decodeSpeech';
 import { computeCepstra, computeFeatures } from './features';
 import committedModel from './model.generated.json';
 import { spellTranscript } from './transcript';
-import { findBestPath } from './viterbi';
 import { scoreWords } from './wordScores';
 
+/** The log-likelihoods under whichever acoustic model fits `samples` better. */
+function selectLogLikelihoods(model: AssessorModel, samples: Float32Array): Float32Array[] {
+  const cepstra = computeCepstra(samples);
+  const [human, synthetic] = [model.human, model.synthetic].map(({ states, priorCepstralMean }) =>
+    computeLogLikelihoods(states, computeFeatures(cepstra, priorCepstralMean)),
+  );
+  const sumSpeechFrames = (frames: Float32Array[]): number =>
+    sumBy(
+      frames.filter((_, index) => cepstra[index].isSpeech),
+      getMaxLogLikelihood,
+    );
+  return sumSpeechFrames(human) >= sumSpeechFrames(synthetic) ? human : synthetic;
+}
+
 function assessSamples(
-  model: AcousticModel,
+  model: AssessorModel,
   samples: Float32Array,
   referenceText: string,
 ): SpeechAssessment | null {
   const reference = analyzeText(referenceText);
-  const features = computeFeatures(computeCepstra(samples), model.priorCepstralMean);
-  const logLikelihoods = computeLogLikelihoods(model.states, features);
-  const path = findBestPath(createDecodingGraph(reference.syllables), logLikelihoods);
+  const logLikelihoods = selectLogLikelihoods(model, samples);
+  const path = decodeSpeech(reference, logLikelihoods);
 
   const transcript = spellTranscript(path.map((segment) => segment.arc));
   if (transcript === '') return null;
@@ -25,7 +38,7 @@ function assessSamples(
 }
 
 /** Assesses speech with a small GMM-HMM, so that development needs no speech service. */
-export function createLocalSpeechAssessor(model: AcousticModel = committedModel): SpeechAssessor {
+export function createLocalSpeechAssessor(model: AssessorModel = committedModel): SpeechAssessor {
   return {
     assessSpeech: (samples, referenceText) =>
       Promise.resolve(assessSamples(model, samples, referenceText)),

@@ -1,4 +1,6 @@
-import { sortBy } from 'es-toolkit';
+import { range, sortBy } from 'es-toolkit';
+
+const NO_ARC = -1;
 
 /** An edge of an acyclic graph: `fromNode` is less than `toNode`. */
 export interface Arc {
@@ -17,44 +19,59 @@ export interface Segment<TArc extends Arc> {
   endFrame: number;
 }
 
-/** The best path that ends in one HMM state of an arc, and the frame at which it entered the arc. */
-interface Token {
-  score: number;
-  startFrame: number;
+interface SearchArc extends Arc {
+  /** Where the arc's entry state, which consumes no frame, is stored. Its HMM states follow. */
+  stateOffset: number;
 }
 
-/** The best path that ends at a node. Only the empty path has no last `arc`. */
-interface NodePath<TArc extends Arc> extends Token {
-  arc: TArc | null;
+/** The best path to each of a list of nodes or HMM states. */
+interface BestPaths {
+  scores: Float64Array;
+  /** The last arc of each path, and the frame at which the path entered it. */
+  arcIndexes: Int32Array;
+  startFrames: Int32Array;
 }
 
-/** Consumes one frame: each state keeps its token or takes that of the state before it. */
-function advanceTokens(tokens: Token[], entry: Token, arc: Arc, frame: Float32Array): void {
-  for (let index = tokens.length - 1; index >= 0; index--) {
-    const token = tokens[index];
-    const previous = index === 0 ? entry : tokens[index - 1];
-    if (previous.score > token.score) {
-      token.score = previous.score;
-      token.startFrame = previous.startFrame;
-    }
-    token.score += frame[arc.stateIndexes[index]];
-  }
+function createBestPaths(length: number): BestPaths {
+  return {
+    scores: new Float64Array(length).fill(-Infinity),
+    arcIndexes: new Int32Array(length).fill(NO_ARC),
+    startFrames: new Int32Array(length),
+  };
 }
 
-/** `trellis` is indexed by the count of consumed frames, then node. */
 function traceBack<TArc extends Arc>(
-  trellis: NodePath<TArc>[][],
+  arcs: TArc[],
+  trellis: BestPaths[],
   lastNode: number,
 ): Segment<TArc>[] {
   const segments: Segment<TArc>[] = [];
+  let node = lastNode;
   let endFrame = trellis.length - 1;
-  let { arc, startFrame } = trellis[endFrame][lastNode];
-  while (arc) {
+  while (trellis[endFrame].arcIndexes[node] !== NO_ARC) {
+    const arc = arcs[trellis[endFrame].arcIndexes[node]];
+    const startFrame = trellis[endFrame].startFrames[node];
     segments.unshift({ arc, startFrame, endFrame });
+    node = arc.fromNode;
     endFrame = startFrame;
-    ({ arc, startFrame } = trellis[endFrame][arc.fromNode]);
   }
   return segments;
+}
+
+/** Consumes one frame: each state of `arc` keeps its path or takes that of the state before it. */
+function advanceStates(
+  { stateIndexes, stateOffset }: SearchArc,
+  { scores, startFrames }: BestPaths,
+  frame: Float32Array,
+): void {
+  for (let index = stateIndexes.length; index > 0; index--) {
+    const state = stateOffset + index;
+    if (scores[state - 1] > scores[state]) {
+      scores[state] = scores[state - 1];
+      startFrames[state] = startFrames[state - 1];
+    }
+    scores[state] += frame[stateIndexes[index - 1]];
+  }
 }
 
 /**
@@ -65,35 +82,33 @@ export function findBestPath<TArc extends Arc>(
   arcs: TArc[],
   logLikelihoods: Float32Array[],
 ): Segment<TArc>[] {
+  // In this order the best path to a node is known before any arc leaves it.
+  const sortedArcs = sortBy(arcs, ['fromNode']);
   const lastNode = Math.max(...arcs.map((arc) => arc.toNode));
-  // In this order a node is final before any empty arc leaves it.
-  const arcStates = sortBy(arcs, ['fromNode']).map((arc) => ({
-    arc,
-    tokens: arc.stateIndexes.map(() => ({ score: -Infinity, startFrame: 0 })),
-  }));
+  let stateCount = 0;
+  const searchArcs = sortedArcs.map(({ fromNode, toNode, stateIndexes, penalty }, arcIndex) => {
+    const stateOffset = stateCount;
+    stateCount += 1 + stateIndexes.length;
+    return { fromNode, toNode, stateIndexes, penalty, arcIndex, stateOffset };
+  });
 
-  const trellis: NodePath<TArc>[][] = [];
-  for (let frameCount = 0; frameCount <= logLikelihoods.length; frameCount++) {
-    const paths = new Array<NodePath<TArc>>(lastNode + 1);
-    paths.fill({ score: -Infinity, startFrame: 0, arc: null });
-    if (frameCount === 0) paths[0] = { score: 0, startFrame: 0, arc: null };
+  const states = createBestPaths(stateCount);
+  // Indexed by the count of consumed frames.
+  const trellis = range(logLikelihoods.length + 1).map(() => createBestPaths(lastNode + 1));
+  trellis[0].scores[0] = 0;
+  trellis.forEach((nodes, frameCount) => {
+    for (const arc of searchArcs) {
+      if (frameCount > 0) advanceStates(arc, states, logLikelihoods[frameCount - 1]);
+      states.scores[arc.stateOffset] = nodes.scores[arc.fromNode] - arc.penalty;
+      states.startFrames[arc.stateOffset] = frameCount;
 
-    for (const { arc, tokens } of arcStates) {
-      if (frameCount > 0) {
-        const startFrame = frameCount - 1;
-        const entry = { score: trellis[startFrame][arc.fromNode].score, startFrame };
-        advanceTokens(tokens, entry, arc, logLikelihoods[startFrame]);
-      }
-      const exit =
-        tokens.length > 0
-          ? tokens[tokens.length - 1]
-          : { score: paths[arc.fromNode].score, startFrame: frameCount };
-      const score = exit.score - arc.penalty;
-      if (score > paths[arc.toNode].score) {
-        paths[arc.toNode] = { score, startFrame: exit.startFrame, arc };
+      const lastState = arc.stateOffset + arc.stateIndexes.length;
+      if (states.scores[lastState] > nodes.scores[arc.toNode]) {
+        nodes.scores[arc.toNode] = states.scores[lastState];
+        nodes.startFrames[arc.toNode] = states.startFrames[lastState];
+        nodes.arcIndexes[arc.toNode] = arc.arcIndex;
       }
     }
-    trellis.push(paths);
-  }
-  return traceBack(trellis, lastNode);
+  });
+  return traceBack(sortedArcs, trellis, lastNode);
 }

@@ -2,6 +2,7 @@ import type { Phoneme, TextAnalysis } from '@ttobak/korean';
 import { clamp, meanBy } from 'es-toolkit';
 
 import type { TimedScore, WordAssessment } from '../../../functions/src/speech';
+import { getMaxLogLikelihood } from './acousticModel';
 import type { DecodingArc } from './decodingGraph';
 import { FRAME_STEP_MS } from './melSpectrogram';
 import { getPhone } from './phones';
@@ -26,7 +27,7 @@ function scorePhoneme(
   const frames = logLikelihoods.slice(segment.startFrame, segment.endFrame);
   const deficit = meanBy(
     frames,
-    (frame) => Math.max(...frame) - Math.max(...stateIndexes.map((index) => frame[index])),
+    (frame) => getMaxLogLikelihood(frame) - Math.max(...stateIndexes.map((index) => frame[index])),
   );
   const fraction = (ZERO_SCORE_DEFICIT - deficit) / (ZERO_SCORE_DEFICIT - FULL_SCORE_DEFICIT);
   return {
