@@ -10,6 +10,7 @@ import { buildExceptionTable } from '../generateExceptionTable/buildExceptionTab
 import { pronounceBySpelling } from '../generateExceptionTable/pronounceBySpelling';
 import { readRows, type Row } from '../generateExceptionTable/readRows';
 import type { Measurement } from '../report';
+import { isPronunciationAccepted } from './isPronunciationAccepted';
 
 type Converter = (text: string) => string;
 
@@ -77,6 +78,16 @@ function measureUnseenWords(dataDirectory: string): Measurement[] {
   });
 }
 
+function measureVariantCoverage(rows: Row[]): Measurement {
+  const coveredRows = rows.filter(({ text, expected }) =>
+    expected.every((variant) => isPronunciationAccepted(text, extractLetters(variant))),
+  );
+  return {
+    name: 'Rows of dictionary.tsv and standard-rules.tsv with every permitted variant accepted',
+    value: `${coveredRows.length} of ${rows.length}`,
+  };
+}
+
 function measureTableSize(): Measurement {
   const kilobytes = gzipSync(JSON.stringify(exceptionTable)).length / 1000;
   return {
@@ -101,6 +112,7 @@ export function evaluatePronunciation(dataDirectory: string): Measurement[] {
     measureAccuracy("dictionary.tsv (the table's source)", dictionaryRows, getPronunciation, 99.5),
     measureAccuracy('conjugations.tsv', conjugationRows, getPronunciation, 99),
     measureAccuracy('standard-rules.tsv', standardRows, getPronunciation, 97.5),
+    measureVariantCoverage([...dictionaryRows, ...standardRows]),
     measureAccuracy('Romanization', romanizationRows, romanizeText, 98),
     measureAccuracy('Romanization by koroman', romanizationRows, (text) => romanize(text)),
     measureTableSize(),

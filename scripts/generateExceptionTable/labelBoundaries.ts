@@ -25,7 +25,9 @@ export function findKindCode(
   });
 }
 
-function joinCodes(codes: string[]): string {
+function joinCodes(codes: string[], { left, right }: WordBoundary): string {
+  // Article 29, proviso: a repeated word can omit the inserted ㄴ (야금야금).
+  if (codes[0] === 'n' && left.length > 1 && right.startsWith(left)) return 'nr';
   // Article 30, item 1 permits [ㄷ] for every linking ㅅ, but not every entry lists it.
   if (codes.includes('s')) return 'sr';
   // Article 15, proviso: of [마딛따] and [마싣따], the second is the usual one.
@@ -47,6 +49,6 @@ export function labelBoundaries({ text, pronunciations, rank }: Headword): Examp
           initial: spoken[index].initial,
         }) ?? [],
     );
-    return codes.length === 0 ? [] : [{ boundary, codes: joinCodes(codes), rank }];
+    return codes.length === 0 ? [] : [{ boundary, codes: joinCodes(codes, boundary), rank }];
   });
 }

@@ -2,9 +2,8 @@ import { getInitialIpa, getIpa } from './ipa';
 import { composeSyllable, isHangulSyllable, SILENT_INITIAL } from './jamo';
 import { normalizeText } from './normalizeText';
 import { spellNumbers } from './numbers/spellNumbers';
-import { replaceSyllables } from './parseSyllables';
 import { getPatternTags } from './patternTags';
-import { pronounceSyllables, type SpokenSyllable } from './pronounce';
+import { formatPronunciation, pronounceSyllables, type SpokenSyllable } from './pronounce';
 import type {
   AppliedRule,
   Phoneme,
@@ -92,10 +91,7 @@ export function analyzeText(input: string): TextAnalysis {
   return {
     text,
     reading,
-    pronunciation: replaceSyllables(
-      reading,
-      syllables.map(({ spoken }) => spoken),
-    ),
+    pronunciation: formatPronunciation(reading, spokenSyllables),
     words,
     syllables,
     phonemes: syllables.flatMap(({ phonemes }) => phonemes),

@@ -7,17 +7,29 @@ export interface SyllableJamo {
 
 export const SILENT_INITIAL = 'ㅇ';
 
-const WRITTEN_INITIALS = [...'ㄱㄲㄴㄷㄸㄹㅁㅂㅃㅅㅆㅇㅈㅉㅊㅋㅌㅍㅎ'];
-const WRITTEN_FINALS = ['', ...'ㄱㄲㄳㄴㄵㄶㄷㄹㄺㄻㄼㄽㄾㄿㅀㅁㅂㅄㅅㅆㅇㅈㅊㅋㅌㅍㅎ'];
+// prettier-ignore
+const WRITTEN_INITIALS = [
+  'ㄱ', 'ㄲ', 'ㄴ', 'ㄷ', 'ㄸ', 'ㄹ', 'ㅁ', 'ㅂ', 'ㅃ', 'ㅅ', 'ㅆ', 'ㅇ', 'ㅈ', 'ㅉ',
+  'ㅊ', 'ㅋ', 'ㅌ', 'ㅍ', 'ㅎ',
+];
+// prettier-ignore
+const WRITTEN_FINALS = [
+  '', 'ㄱ', 'ㄲ', 'ㄳ', 'ㄴ', 'ㄵ', 'ㄶ', 'ㄷ', 'ㄹ', 'ㄺ', 'ㄻ', 'ㄼ', 'ㄽ', 'ㄾ', 'ㄿ',
+  'ㅀ', 'ㅁ', 'ㅂ', 'ㅄ', 'ㅅ', 'ㅆ', 'ㅇ', 'ㅈ', 'ㅊ', 'ㅋ', 'ㅌ', 'ㅍ', 'ㅎ',
+];
 
 /** The 18 consonants that can start a spoken syllable. */
 export const INITIALS: readonly string[] = WRITTEN_INITIALS.filter(
   (jamo) => jamo !== SILENT_INITIAL,
 );
 /** The 21 vowels, in Unicode order. */
-export const MEDIALS: readonly string[] = [...'ㅏㅐㅑㅒㅓㅔㅕㅖㅗㅘㅙㅚㅛㅜㅝㅞㅟㅠㅡㅢㅣ'];
+// prettier-ignore
+export const MEDIALS: readonly string[] = [
+  'ㅏ', 'ㅐ', 'ㅑ', 'ㅒ', 'ㅓ', 'ㅔ', 'ㅕ', 'ㅖ', 'ㅗ', 'ㅘ', 'ㅙ', 'ㅚ', 'ㅛ', 'ㅜ',
+  'ㅝ', 'ㅞ', 'ㅟ', 'ㅠ', 'ㅡ', 'ㅢ', 'ㅣ',
+];
 /** Article 8: the seven consonants that can end a spoken syllable. */
-export const FINALS: readonly string[] = [...'ㄱㄴㄷㄹㅁㅂㅇ'];
+export const FINALS: readonly string[] = ['ㄱ', 'ㄴ', 'ㄷ', 'ㄹ', 'ㅁ', 'ㅂ', 'ㅇ'];
 
 const FIRST_SYLLABLE_CODE = 0xac00;
 const LAST_SYLLABLE_CODE = 0xd7a3;
@@ -55,5 +67,13 @@ export function composeSyllable({ initial, medial, final }: SyllableJamo): strin
       initialIndex * CODES_PER_INITIAL +
       medialIndex * CODES_PER_MEDIAL +
       finalIndex,
+  );
+}
+
+export function hasSameJamo(first: SyllableJamo, second: SyllableJamo): boolean {
+  return (
+    first.initial === second.initial &&
+    first.medial === second.medial &&
+    first.final === second.final
   );
 }

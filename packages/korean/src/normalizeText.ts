@@ -4,6 +4,8 @@ const INVISIBLE_CHARACTERS =
   /[\u00ad\u200b\u200c\u200e\u200f\u202a-\u202e\u2060-\u2069\u3164\ufeff]/g;
 /** A zero-width joiner is kept only where it joins emoji. */
 const STRAY_JOINERS = /\u200d(?!\p{Extended_Pictographic})/gu;
+/** Any white space but a single plain space. */
+const IRREGULAR_SPACING = /\s{2,}|[^\S ]/g;
 
 /** Typed or pasted text in NFC, with ASCII for full-width forms and one space between words. */
 export function normalizeText(text: string): string {
@@ -12,6 +14,6 @@ export function normalizeText(text: string): string {
     .replace(STRAY_JOINERS, '')
     .replace(FULL_WIDTH_CHARACTERS, (character) => character.normalize('NFKC'))
     .normalize('NFC')
-    .replace(/[\s\u0085]+/g, ' ')
+    .replace(IRREGULAR_SPACING, ' ')
     .trim();
 }

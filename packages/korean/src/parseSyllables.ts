@@ -13,9 +13,12 @@ export interface WrittenSyllable extends SyllableJamo {
 
 export function parseSyllables(reading: string): WrittenSyllable[] {
   const syllables: WrittenSyllable[] = [];
-  for (const { 0: token, index: tokenOffset } of reading.matchAll(/[가-힣]+/g)) {
+  let previousEndOffset = 0;
+  for (const token of reading.match(/[가-힣]+/g) ?? []) {
+    const tokenOffset = reading.indexOf(token, previousEndOffset);
     const isAfterSpace =
-      reading[tokenOffset - 1] === ' ' && syllables.at(-1)?.offset === tokenOffset - 2;
+      previousEndOffset > 0 && reading.slice(previousEndOffset, tokenOffset) === ' ';
+    previousEndOffset = tokenOffset + token.length;
     const tokenSeparator = isAfterSpace ? 'space' : 'pause';
     for (let indexInToken = 0; indexInToken < token.length; indexInToken++) {
       const character = token[indexInToken];
@@ -26,10 +29,4 @@ export function parseSyllables(reading: string): WrittenSyllable[] {
     }
   }
   return syllables;
-}
-
-/** Replaces the nth Hangul syllable of `reading` with the nth element of `replacements`. */
-export function replaceSyllables(reading: string, replacements: string[]): string {
-  let index = 0;
-  return reading.replace(/[가-힣]/g, () => replacements[index++]);
 }

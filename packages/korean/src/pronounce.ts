@@ -1,10 +1,10 @@
 import { classifyBoundary } from './boundaries/classifyBoundary';
 import type { ExceptionTable } from './exceptions/exceptionTable';
 import exceptionTable from './exceptions/exceptionTable.generated.json';
-import { composeSyllable, type SyllableJamo } from './jamo';
+import { composeSyllable, hasSameJamo, type SyllableJamo } from './jamo';
 import { normalizeText } from './normalizeText';
 import { spellNumbers } from './numbers/spellNumbers';
-import { parseSyllables, replaceSyllables, type WrittenSyllable } from './parseSyllables';
+import { parseSyllables, type WrittenSyllable } from './parseSyllables';
 import { applyRules } from './rules/applyRules';
 import type { BoundaryKind, SoundChange } from './rules/types';
 import { simplifyVowel } from './rules/vowels';
@@ -51,8 +51,20 @@ export function pronounceSyllables(
   return applyBoundaryKinds(syllables, (index) => classifyBoundary(syllables, index, table));
 }
 
+/** `reading` with each changed syllable replaced by its spoken form. */
+export function formatPronunciation(reading: string, syllables: SpokenSyllable[]): string {
+  let pronunciation = '';
+  for (const syllable of syllables) {
+    const { written } = syllable;
+    if (hasSameJamo(syllable, written)) continue;
+    pronunciation +=
+      reading.slice(pronunciation.length, written.offset) + composeSyllable(syllable);
+  }
+  return pronunciation + reading.slice(pronunciation.length);
+}
+
 /** The standard pronunciation of `text` in Hangul. Spaces and unscored text are kept. */
 export function getPronunciation(text: string): string {
   const reading = spellNumbers(normalizeText(text));
-  return replaceSyllables(reading, pronounceSyllables(reading).map(composeSyllable));
+  return formatPronunciation(reading, pronounceSyllables(reading));
 }

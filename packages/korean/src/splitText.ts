@@ -2,6 +2,7 @@ import { normalizeText } from './normalizeText';
 import { spellNumbers } from './numbers/spellNumbers';
 
 const MAX_SYLLABLE_COUNT = 30;
+const SPOKEN_CHARACTER = /[가-힣\d]/;
 
 /** From coarse to fine. The matches of each pattern concatenate to the whole input. */
 const UNIT_PATTERNS = [
@@ -10,21 +11,22 @@ const UNIT_PATTERNS = [
   // Words. A number stays with the next word, which may be the counter that selects its reading.
   /(?:\d (?=[가-힣])|[^ ])+ ?/g,
   // Numbers with their counters, and single syllables.
-  /\d[\d,.:-]* ?[가-힣]{0,3}|[가-힣]|[^가-힣\d]+/g,
+  /\d[\d,.:%-]* ?[가-힣]{0,3}|[가-힣]|[^가-힣\d]+/g,
   // Characters.
-  /./gu,
+  /\d%|./gu,
 ];
 
 function countSyllables(text: string): number {
   return spellNumbers(text).match(/[가-힣]/g)?.length ?? 0;
 }
 
+/** Packs the units of `level` into parts, and splits an oversized unit at the next level. */
 function splitAtLevel(text: string, level: number): string[] {
   if (countSyllables(text) <= MAX_SYLLABLE_COUNT) return [text];
   const parts: string[] = [];
   let currentPart = '';
   for (const unit of text.match(UNIT_PATTERNS[level]) ?? []) {
-    if (countSyllables(currentPart + unit) <= MAX_SYLLABLE_COUNT) {
+    if (!SPOKEN_CHARACTER.test(unit) || countSyllables(currentPart + unit) <= MAX_SYLLABLE_COUNT) {
       currentPart += unit;
       continue;
     }

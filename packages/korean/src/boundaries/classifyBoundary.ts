@@ -25,8 +25,8 @@ export function classifyBoundary(
   const next = syllables[index];
   if (next.separator === 'pause') return ['pause'];
   if (next.separator === 'space') {
-    const followingText = `${next.token} ${syllables.at(index + next.token.length)?.token ?? ''}`;
-    return classifySpace({ previous, next, followingText }, table);
+    const followingToken = syllables.at(index + next.token.length)?.token ?? '';
+    return classifySpace({ previous, next, followingToken }, table);
   }
   const boundary = createWordBoundary(previous, next);
   return boundary ? classifyWordBoundary(boundary, table) : ['regular'];

@@ -1,8 +1,7 @@
 import { MODIFIER_CODES, type ExceptionTable } from '../exceptions/exceptionTable';
-import { getModifierCode } from '../grammar/modifiers';
+import { getModifierCode, hasModifierSuffix, isNounModifier } from '../grammar/modifiers';
 import { isNativeNumberPhrase } from '../grammar/numerals';
 import { isInflection } from '../grammar/suffixes';
-import { composeSyllable, decomposeSyllable } from '../jamo';
 import type { WrittenSyllable } from '../parseSyllables';
 import { canTakeInsertedN } from '../rules/assimilation';
 import { TENSE_BY_LAX } from '../rules/consonants';
@@ -12,8 +11,8 @@ import type { BoundaryKind } from '../rules/types';
 export interface SpaceBoundary {
   previous: WrittenSyllable;
   next: WrittenSyllable;
-  /** The token of `next`, a space and the token after it, if any. */
-  followingText: string;
+  /** The token after that of `next`, or an empty string. */
+  followingToken: string;
 }
 
 const SONORANT_FINALS = new Set('ㄴㄹㅁㅇ');
@@ -23,13 +22,13 @@ const DEPENDENT_NOUN =
   /^(?:것|거(?:[ 야예에지죠니라고든면냐다잖였]|[래란] )|겁니|건[데가지]|수(?:[가도는만]? |[있없밖]|조차)|줄[은도을]? ?[알아안압모몰]|듯|지도 [모몰])/;
 /** Also dependent nouns, but spelled like other words. */
 const AMBIGUOUS_DEPENDENT_NOUN = /^(?:[게건걸데] |데[가도는를] |곳|적[에이] )/;
+const PARTICLE_IN_LIQUID = /[을를들]$/;
 /** Words that form one phrase with the next: negations, 잘 and numbers. */
 const PROCLITIC = /^(?:[안못잘한]|[일이삼사오육칠팔구십백천만]*[일삼칠팔천만])$/;
 /** Nouns that take an inserted ㄴ after a modifier: 할 일, 무슨 요일. */
 const N_INSERTING_NOUN = /^(?:요일|[일잎엿약역옆])/;
 /** Verbs that take an inserted ㄴ after a word of one syllable: 옷 입다, 못 잊어. */
 const N_INSERTING_VERB = /^(?:[잊읽잃]|[입익][다고지어었으은을는]|열[어었]|일어[나났])/;
-const DETERMINER = /^(?:무슨|모든|첫|온갖)$/;
 /** Contractions of a pronoun and a particle, which end a phrase. */
 const CONTRACTED_PRONOUN = /^[난넌전날널절뭘걘건걸좀]$/;
 
@@ -38,40 +37,36 @@ function startsWithWord(pattern: RegExp, token: string): boolean {
   return word !== undefined && isInflection(token.slice(word.length));
 }
 
-/** The -(으)ㄹ form of a word that may end in -(으)ㄴ or -는: 먹은 and 먹는 give 먹을. */
-function convertToProspective(word: string): string {
-  const stem = word.replace(/(?<=.)는$/, '');
-  const last = decomposeSyllable(stem[stem.length - 1]);
-  if (stem !== word && last.final !== '') return `${stem}을`;
-  return stem.slice(0, -1) + composeSyllable({ ...last, final: 'ㄹ' });
-}
-
-function isNounModifier({ token, final }: WrittenSyllable, table: ExceptionTable): boolean {
-  if (DETERMINER.test(token)) return true;
-  if (final !== 'ㄴ' && final !== 'ㄹ') return false;
-  return getModifierCode(table.modifiers, convertToProspective(token)) === MODIFIER_CODES.yes;
-}
-
 /** Article 29, note 2. */
 function isNInsertionUsual({ previous, next }: SpaceBoundary, table: ExceptionTable): boolean {
   if (N_INSERTING_VERB.test(next.token)) {
     return previous.token.length === 1 && !CONTRACTED_PRONOUN.test(previous.token);
   }
-  return startsWithWord(N_INSERTING_NOUN, next.token) && isNounModifier(previous, table);
+  return (
+    startsWithWord(N_INSERTING_NOUN, next.token) && isNounModifier(table.modifiers, previous.token)
+  );
 }
 
 /** Article 27: 할 수 [할 쑤] and 만날 사람 [만날 싸람], but not the object in 책을 사요. */
 function classifyLiquidBeforeLax(
-  { previous, followingText }: SpaceBoundary,
+  { previous, next, followingToken }: SpaceBoundary,
   table: ExceptionTable,
 ): BoundaryKind[] {
   const code = getModifierCode(table.modifiers, previous.token);
-  const isTense =
-    code === MODIFIER_CODES.yes ||
-    (code === MODIFIER_CODES.ambiguous && AMBIGUOUS_DEPENDENT_NOUN.test(followingText)) ||
-    DEPENDENT_NOUN.test(followingText);
-  if (isTense) return ['modifierTensification', 'pause'];
-  return code === MODIFIER_CODES.ambiguous ? ['pause', 'modifierTensification'] : ['pause'];
+  if (code === MODIFIER_CODES.yes) return ['modifierTensification', 'pause'];
+  const followingText = `${next.token} ${followingToken}`;
+  const isBeforeDependentNoun = DEPENDENT_NOUN.test(followingText);
+  if (code === MODIFIER_CODES.ambiguous) {
+    return isBeforeDependentNoun || AMBIGUOUS_DEPENDENT_NOUN.test(followingText)
+      ? ['modifierTensification', 'pause']
+      : ['pause', 'modifierTensification'];
+  }
+  if (!isBeforeDependentNoun || PARTICLE_IN_LIQUID.test(previous.token)) return ['pause'];
+  // The copula (학생일 거예요), or a noun or an unlisted verb (오늘 거).
+  return [
+    hasModifierSuffix(previous.token) ? 'modifierTensification' : 'lexicalTensification',
+    'pause',
+  ];
 }
 
 /**

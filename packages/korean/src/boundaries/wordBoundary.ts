@@ -1,6 +1,7 @@
 import { isInflection } from '../grammar/suffixes';
 import { SILENT_INITIAL } from '../jamo';
 import type { WrittenSyllable } from '../parseSyllables';
+import { canTakeInsertedN } from '../rules/assimilation';
 import { TENSE_BY_LAX } from '../rules/consonants';
 
 /** A boundary between two syllables of one token. */
@@ -18,11 +19,15 @@ export interface WordBoundary {
 /** Longer than any word, and keeps the time linear for text without spaces. */
 const MAX_CONTEXT_LENGTH = 24;
 const VARIABLE_FINALS_BEFORE_LAX = new Set(['', ...'ㄴㄹㅁㅇㅅㄺㄻㅀ']);
+const INVARIABLE_FINALS_BEFORE_VOWEL = new Set('ㄱㄴㄹㅁㅂㅇㅆ');
 const VARIABLE_FINALS_BEFORE_H = new Set('ㄷㅈㄺ');
 
-function isDecidedBySpelling(final: string, initial: string): boolean {
+function isDecidedBySpelling(final: string, next: WrittenSyllable): boolean {
+  const { initial } = next;
   if (final === 'ㄼ') return false;
-  if (initial === SILENT_INITIAL) return final === '';
+  if (initial === SILENT_INITIAL) {
+    return final === '' || (INVARIABLE_FINALS_BEFORE_VOWEL.has(final) && !canTakeInsertedN(next));
+  }
   if (initial === 'ㅎ') return !VARIABLE_FINALS_BEFORE_H.has(final);
   if (TENSE_BY_LAX.has(initial)) return !VARIABLE_FINALS_BEFORE_LAX.has(final);
   return !(final === 'ㄴ' && initial === 'ㄹ');
@@ -33,7 +38,7 @@ export function createWordBoundary(
   previous: WrittenSyllable,
   next: WrittenSyllable,
 ): WordBoundary | null {
-  if (isDecidedBySpelling(previous.final, next.initial)) return null;
+  if (isDecidedBySpelling(previous.final, next)) return null;
   const { token, indexInToken } = next;
   const left = token.slice(Math.max(0, indexInToken - MAX_CONTEXT_LENGTH), indexInToken);
   const right = token.slice(indexInToken, indexInToken + MAX_CONTEXT_LENGTH);

@@ -2,6 +2,8 @@ import type { WordBoundary } from '../boundaries/wordBoundary';
 import { canTakeInsertedN } from '../rules/assimilation';
 import { findValue, type SortedRecords } from './sortedRecords';
 
+const HADA_SYLLABLES = new Set('하한할합해했');
+
 /** `^` after the first syllable of a word and `~` after a later one, where a suffix can start. */
 function getPosition({ left }: WordBoundary): string {
   return left.length === 1 ? '^' : '~';
@@ -22,24 +24,29 @@ function getOnset({ next }: WordBoundary): string {
   return canTakeInsertedN(next) ? 'ㅣ' : next.initial;
 }
 
-/** `$` if the word ends with the syllable after the boundary, otherwise `+`. */
-function getEndMarker({ rightPair }: WordBoundary): string {
-  return rightPair[1] === '$' ? '$' : '+';
+/**
+ * The syllable after the boundary, then `$` if it ends the word and `+` otherwise. All suffixes
+ * that start with ㄹ behave alike (article 20, proviso), so they share one key.
+ */
+function getSuffixShape({ next, rightPair }: WordBoundary): string {
+  return (next.initial === 'ㄹ' ? 'ㄹ' : next.character) + (rightPair[1] === '$' ? '$' : '+');
 }
 
 /** Identifies one word, with or without particles and endings. */
 export function getWordKey({ left, rightPair }: WordBoundary): string {
-  return `^${left}|${rightPair}`;
+  return `${left}|${rightPair}`;
 }
 
 /** Identifies one exact form of a word, or every form of a verb in -하다. */
 export function getTokenKey({ left, right }: WordBoundary): string {
-  return `^${left}|${right.replace(/(?<=.)[하한할합해했].*/, '하')}.`;
+  return `${left}|${HADA_SYLLABLES.has(right.charAt(1)) ? `${right[0]}하` : right}.`;
 }
 
 /** The kind codes recorded for the word that contains `boundary`. */
 export function findWord(records: SortedRecords, boundary: WordBoundary): string | undefined {
-  return findValue(records, getTokenKey(boundary)) ?? findValue(records, getWordKey(boundary));
+  const hasInflection = boundary.right.length > 1 && boundary.rightPair[1] === '$';
+  const tokenCodes = hasInflection ? findValue(records, getTokenKey(boundary)) : undefined;
+  return tokenCodes ?? findValue(records, getWordKey(boundary));
 }
 
 /** The contexts that can decide a boundary, by precedence. The comments show the keys of 물방울. */
@@ -55,10 +62,7 @@ export const PATTERN_TEMPLATES: ((boundary: WordBoundary) => string)[] = [
   // ^물|방
   (boundary) => `${getPosition(boundary)}${boundary.previous.character}|${boundary.next.character}`,
   // ^ㄹ|방+
-  (boundary) =>
-    `${getPosition(boundary)}${boundary.previous.final}|${boundary.next.character}${getEndMarker(boundary)}`,
-  // 1ㄹ|ㅂ+
-  (boundary) => `${getLeftShape(boundary)}|${getOnset(boundary)}${getEndMarker(boundary)}`,
+  (boundary) => `${getPosition(boundary)}${boundary.previous.final}|${getSuffixShape(boundary)}`,
 ];
 
 /** The kind codes of the first pattern that matches `boundary`. */

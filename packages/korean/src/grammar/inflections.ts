@@ -3,7 +3,7 @@ import { MODIFIER_CODES, type ExceptionTable } from '../exceptions/exceptionTabl
 import { hasKey } from '../exceptions/sortedRecords';
 import { SILENT_INITIAL } from '../jamo';
 import type { BoundaryKind } from '../rules/types';
-import { getModifierCode } from './modifiers';
+import { getModifierCode, hasModifierSuffix, isNounModifier } from './modifiers';
 import { classifyNumeral } from './numerals';
 import { isConsonantEnding, isParticleSequence, isVowelEnding } from './suffixes';
 
@@ -40,7 +40,7 @@ function classifyAfterLiquid(
   const isStemEnding = isConsonantEnding(right) && isStem(lexicon, left);
   const isModifierEnding =
     AFTER_MODIFIER_ENDING.test(right) &&
-    (getModifierCode(lexicon.modifiers, left) !== MODIFIER_CODES.no || /..[일실]$/.test(left));
+    (getModifierCode(lexicon.modifiers, left) !== MODIFIER_CODES.no || hasModifierSuffix(left));
   if (isStemEnding && isModifierEnding) {
     return right === '게요' || FREQUENT_MODIFIER.test(left)
       ? ['modifierTensification', 'regular']
@@ -76,10 +76,16 @@ function classifyParticle({ left, right, previous, next }: WordBoundary): Bounda
   return next.initial === SILENT_INITIAL ? ['regular'] : ['compound'];
 }
 
-/** Compounds that are too productive for a dictionary to list. */
-function classifyOpenCompound({ left, rightPair, next }: WordBoundary): BoundaryKind[] | null {
+/** Compounds that are too productive for a dictionary to list: 강남역, 무슨일. */
+function classifyOpenCompound(
+  { left, rightPair, next }: WordBoundary,
+  lexicon: Lexicon,
+): BoundaryKind[] | null {
   if (next.initial !== SILENT_INITIAL) return UNSPACED_WORD.test(left) ? ['compound'] : null;
-  return rightPair === '역$' && STATION_NAME.test(left) ? ['nInsertion', 'compound'] : null;
+  const takesInsertedN =
+    (rightPair === '역$' && STATION_NAME.test(left)) ||
+    (rightPair === '일$' && isNounModifier(lexicon.modifiers, left));
+  return takesInsertedN ? ['nInsertion', 'compound'] : null;
 }
 
 /** The kinds of a boundary that grammar explains, or null for one inside a word. */
@@ -87,12 +93,13 @@ export function classifyInflection(
   boundary: WordBoundary,
   lexicon: Lexicon,
 ): BoundaryKind[] | null {
-  if (boundary.next.initial === SILENT_INITIAL && LETTER_NAME.test(boundary.left))
+  if (boundary.next.initial === SILENT_INITIAL && LETTER_NAME.test(boundary.left)) {
     return ['letterName'];
+  }
   return (
     classifyNumeral(boundary) ??
     classifyEnding(boundary, lexicon) ??
     classifyParticle(boundary) ??
-    classifyOpenCompound(boundary)
+    classifyOpenCompound(boundary, lexicon)
   );
 }

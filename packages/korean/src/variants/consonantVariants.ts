@@ -51,6 +51,9 @@ export function listConsonantVariants(
   const reductions = readings.flatMap((pair) =>
     [dropInitialH, assimilatePlace, mergeClosures].flatMap((reduce) => reduce(pair) ?? []),
   );
+  // The digits 5 and 6 in sequence are usually read 오륙.
+  if (previous.written.character + next.written.character === '오육')
+    reductions.push({ final: '', initial: 'ㄹ' });
   const readingKind = separator === 'space' ? 'native' : 'standard';
   return [
     ...readings.map(({ final, initial }): ConsonantVariant => ({

@@ -1,14 +1,10 @@
-import { composeSyllable, type SyllableJamo } from '../jamo';
+import { composeSyllable, hasSameJamo, type SyllableJamo } from '../jamo';
 import type { SpokenSyllable } from '../pronounce';
 import { TENSE_BY_LAX } from '../rules/consonants';
 import type { Variant } from '../types';
 import { listConsonantVariants } from './consonantVariants';
 import { isOftenTense } from './nativeTensification';
 import { listVowelVariants } from './vowelVariants';
-
-function composeText(syllables: SyllableJamo[]): string {
-  return syllables.map(composeSyllable).join('');
-}
 
 function listVariantsAt(
   syllable: SpokenSyllable,
@@ -20,9 +16,9 @@ function listVariantsAt(
   const variants: Variant[] = [];
 
   function addVariant(kind: Variant['kind'], ...replacements: SyllableJamo[]): void {
-    const spoken = composeText(replacements);
-    const isPreferred = spoken === composeText(syllables.slice(index, index + replacements.length));
-    if (isPreferred || variants.some((variant) => variant.spoken === spoken)) return;
+    if (replacements.every((jamo, offset) => hasSameJamo(jamo, syllables[index + offset]))) return;
+    const spoken = replacements.map(composeSyllable).join('');
+    if (variants.some((variant) => variant.spoken === spoken)) return;
     variants.push({ startSyllableIndex: index, spoken, kind });
   }
 
