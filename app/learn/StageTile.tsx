@@ -1,6 +1,5 @@
-import { groupBy } from 'es-toolkit';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Card, Column, Icon, ProgressBar, Row, Text } from '../../components/ui';
 import type { ColorName } from '../../constants/colors';
@@ -11,16 +10,12 @@ import { useStackNavigation } from '../navigation/routes';
 import { useUnitSummary } from '../unit/useUnitSummary';
 
 const STAGE_COLORS: ColorName[] = ['success', 'primary', 'warning', 'error'];
-const PHONEME_WIDTH = 24;
 
 export function StageTile({ unit }: { unit: ContentUnit }): ReactNode {
   const navigation = useStackNavigation();
   const { state, doneCount, itemCount, title, accessibilityLabel } = useUnitSummary(unit);
   const color = STAGE_COLORS[unit.order - 1];
-  const lessonsByPosition = groupBy(
-    SOUND_LESSONS.filter(({ unitId }) => unitId === unit.id),
-    ({ position }) => position,
-  );
+  const lessons = SOUND_LESSONS.filter(({ unitId }) => unitId === unit.id);
 
   return (
     <Card
@@ -37,26 +32,13 @@ export function StageTile({ unit }: { unit: ContentUnit }): ReactNode {
         </Column>
         {state === 'done' && <Icon name="checkmark-circle" size={18} color={color} />}
       </Row>
-      <Column justify="center" style={styles.phonemes}>
-        {Object.entries(lessonsByPosition).map(([position, lessons]) => (
-          <View key={position} style={styles.phonemeRow}>
-            {lessons.map(({ jamo }) => (
-              <Column key={jamo} flex={1} align="center" style={styles.phonemeCell}>
-                <Text
-                  language="ko"
-                  variant="title"
-                  color={color}
-                  align="center"
-                  allowFontScaling={false}
-                  style={styles.phoneme}
-                >
-                  {jamo}
-                </Text>
-              </Column>
-            ))}
-          </View>
+      <Row isWrapping style={styles.phonemes}>
+        {lessons.map(({ jamo }) => (
+          <Text key={jamo} language="ko" variant="title" color={color} style={styles.phoneme}>
+            {jamo}
+          </Text>
         ))}
-      </Column>
+      </Row>
       <ProgressBar fraction={doneCount / itemCount} color={color} />
     </Card>
   );
@@ -65,9 +47,7 @@ export function StageTile({ unit }: { unit: ContentUnit }): ReactNode {
 const styles = StyleSheet.create({
   tile: { flex: 1 },
   content: { gap: SPACING.sm, padding: 14 },
-  phonemes: { flexGrow: 1 },
-  phonemeRow: { flexDirection: 'row' },
-  // A cell may be narrower than its text box, so that all seven vowels fit one line of a small tile.
-  phonemeCell: { maxWidth: PHONEME_WIDTH },
-  phoneme: { width: PHONEME_WIDTH },
+  phonemes: { flexGrow: 1, alignContent: 'center', gap: 0 },
+  // At most six to a line, so that the twelve sounds of stage 1 fill two lines.
+  phoneme: { minWidth: '16.5%' },
 });

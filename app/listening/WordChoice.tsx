@@ -32,10 +32,12 @@ export function WordChoice({
   const { t } = useTranslation();
   const styles = useStyles();
   const isCompact = useIsCompactScreen();
+  const isUnanswered = state === 'unanswered';
   return (
     <Touchable
-      aria-label={state === 'unanswered' ? text : t('audio.play', { text })}
-      accessibilityLanguage={state === 'unanswered' ? 'ko' : undefined}
+      aria-label={isUnanswered ? text : t('audio.play', { text })}
+      accessibilityLanguage={isUnanswered ? 'ko' : undefined}
+      disabled={isUnanswered && audio.playback?.status === 'loading'}
       onPress={onPress}
       style={[
         styles.choice,
@@ -55,10 +57,10 @@ export function WordChoice({
       <Meaning
         translations={translations}
         variant="caption"
-        color="onSurfaceVariant"
+        color={isUnanswered ? 'onSurfaceVariant' : 'onSurface'}
         align="center"
       />
-      {state !== 'unanswered' && (
+      {!isUnanswered && (
         <View style={styles.icons}>
           <SpeakerIcon audio={audio} text={text} />
           {state === 'correct' && <Icon name="checkmark-circle" size={20} color="success" />}

@@ -29,23 +29,21 @@ export function UnitOverview({ unit }: { unit: ContentUnit }): ReactNode {
   }
 
   return (
-    <Column gap="md">
-      <Card radius={RADIUS.card}>
-        <Row gap="lg">
-          <ProgressRing size={68} fraction={doneCount / itemCount} color={color}>
-            <Icon name={isDone ? 'checkmark' : TOPIC_ICONS[unit.topic]} size={28} color={color} />
-          </ProgressRing>
-          <Column flex={1} gap="xs">
-            <Text variant="title" size={18}>
-              {t('learn.unit.practised', { done: doneCount, total: itemCount })}
-            </Text>
-            <Text variant="caption" color="onSurfaceVariant">
-              {t(isDone ? 'practice.complete.unit.body' : `learn.unit.description.${unit.kind}`)}
-            </Text>
-          </Column>
-        </Row>
-      </Card>
+    <Card radius={RADIUS.card}>
+      <Row gap="lg">
+        <ProgressRing size={68} fraction={doneCount / itemCount} color={color}>
+          <Icon name={isDone ? 'checkmark' : TOPIC_ICONS[unit.topic]} size={28} color={color} />
+        </ProgressRing>
+        <Column flex={1} gap="xs">
+          <Text variant="title" size={18}>
+            {t('learn.unit.practised', { done: doneCount, total: itemCount })}
+          </Text>
+          <Text variant="caption" color="onSurfaceVariant">
+            {t(isDone ? 'practice.complete.unit.body' : `learn.unit.description.${unit.kind}`)}
+          </Text>
+        </Column>
+      </Row>
       {isDone && unit.kind === 'courseDay' && <NextDayBanner completedDay={unit.order} />}
-    </Column>
+    </Card>
   );
 }
