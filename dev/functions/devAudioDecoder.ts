@@ -1,46 +1,54 @@
-import { type AudioData, decoder as createWebmDecoder } from '@audio/decode-webm';
+import { createOpusDecoder } from '@audio/decode-opus/core';
 import { MAX_AUDIO_MS } from '@ttobak/api';
 import { HttpsError } from 'firebase-functions/https';
+import { BufferSource, EncodedPacketSink, Input, type InputAudioTrack, WEBM } from 'mediabunny';
 
+import { getSampleCount } from '../../functions/src/audio/duration';
 import { createM4aDecoder } from '../../functions/src/audio/m4aDecoder';
-import { convertToSpeechPcm } from '../../functions/src/audio/resample';
-import type { AudioDecoder } from '../../functions/src/speech';
+import { type AudioDecoder, SAMPLE_RATE_HZ } from '../../functions/src/speech';
 
 const WEBM_MAGIC_BYTES = [0x1a, 0x45, 0xdf, 0xa3];
-const CHUNK_BYTE_COUNT = 4096;
 
 function createAudioError(expectation: string): HttpsError {
   return new HttpsError('invalid-argument', `audioBase64: expected ${expectation}`);
 }
 
-/** Chromium writes no duration in the header, so the limit is checked after each chunk. */
-async function decodeWebmChunks(bytes: Uint8Array): Promise<AudioData[]> {
-  const decoder = await createWebmDecoder();
+/** Counts decoded samples, because Chromium may write no duration in the header. */
+async function decodeOpusTrack(track: InputAudioTrack): Promise<Float32Array> {
+  const decoder = await createOpusDecoder();
   try {
-    const chunks: AudioData[] = [];
-    let durationMs = 0;
-    for (let offset = 0; offset < bytes.length; offset += CHUNK_BYTE_COUNT) {
-      const chunk = decoder.decode(bytes.subarray(offset, offset + CHUNK_BYTE_COUNT));
-      if (chunk.channelData.length === 0) continue;
-      durationMs += (1000 * chunk.channelData[0].length) / chunk.sampleRate;
-      if (durationMs > MAX_AUDIO_MS) throw createAudioError(`at most ${MAX_AUDIO_MS} ms of audio`);
-      chunks.push(chunk);
+    // libopus itself mixes down and resamples.
+    decoder.configure({ sampleRate: SAMPLE_RATE_HZ, channels: 1 });
+    const samples: number[] = [];
+    for await (const packet of new EncodedPacketSink(track).packets()) {
+      const { channelData, errors } = decoder.decodeFrames([packet.data]);
+      if (errors.length > 0)
+        throw createAudioError(`decodable Opus packets, got ${errors[0].message}`);
+      samples.push(...channelData[0]);
+      if (samples.length > getSampleCount(MAX_AUDIO_MS)) {
+        throw createAudioError(`at most ${MAX_AUDIO_MS} ms of audio`);
+      }
     }
-    return chunks;
-  } catch (error) {
-    throw error instanceof HttpsError ? error : createAudioError('a well-formed WebM file');
+    if (samples.length === 0) throw createAudioError('decodable Opus packets, got none');
+    return Float32Array.from(samples);
   } finally {
     decoder.free();
   }
 }
 
 async function decodeWebm(bytes: Uint8Array): Promise<Float32Array> {
-  const chunks = await decodeWebmChunks(bytes);
-  if (chunks.length === 0) throw createAudioError('decodable WebM audio, got none');
-  const channelData = chunks[0].channelData.map((_, channelIndex) =>
-    Float32Array.from(chunks.flatMap((chunk) => [...chunk.channelData[channelIndex]])),
-  );
-  return convertToSpeechPcm(channelData, chunks[0].sampleRate);
+  const input = new Input({ source: new BufferSource(bytes), formats: [WEBM] });
+  try {
+    const track = await input.getPrimaryAudioTrack();
+    if (!track || (await track.getCodec()) !== 'opus') {
+      throw createAudioError('a WebM file with an Opus track');
+    }
+    return await decodeOpusTrack(track);
+  } catch (error) {
+    throw error instanceof HttpsError ? error : createAudioError('a well-formed WebM file');
+  } finally {
+    input.dispose();
+  }
 }
 
 /** Adds WebM, the only format that Chromium records, to the production m4a decoder. */
