@@ -24,10 +24,11 @@ export function ActiveView({ planId, outcome }: ActiveViewProps): ReactNode {
   const { t } = useTranslation();
   const openUrl = useOpenUrl();
   const expiryText = usePlusExpiryText();
+  const isJustActivated = outcome === 'purchased' || outcome === 'restored';
 
   const footer = (
     <>
-      {(outcome === 'purchased' || outcome === 'restored') && <PaywallNotice name={outcome} />}
+      {isJustActivated && <PaywallNotice name={outcome} />}
       <Button
         variant="secondary"
         icon="open-outline"
@@ -38,7 +39,7 @@ export function ActiveView({ planId, outcome }: ActiveViewProps): ReactNode {
   );
 
   return (
-    <PaywallLayout hasTallContent footer={footer}>
+    <PaywallLayout hasTallContent={isJustActivated} footer={footer}>
       <Card>
         <Column gap="xs">
           <Row isWrapping justify="space-between">

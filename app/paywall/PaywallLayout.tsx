@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { FeatureRow } from '../../components/FeatureRow';
 import { ThemePreview } from '../../components/ThemePreview';
-import { Card, Column, Row, Screen, ScreenHeader, Text } from '../../components/ui';
+import { Card, Column, Row, Screen, ScreenHeader } from '../../components/ui';
 import { RADIUS } from '../../constants/layout';
 import { useTranslation } from '../../hooks/useAppearance';
 import { useIsCompactScreen } from '../../hooks/useIsCompactScreen';
