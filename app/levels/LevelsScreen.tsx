@@ -26,7 +26,7 @@ export function LevelsScreen(): ReactNode {
 
   return (
     <Screen header={<ScreenHeader title={t('progress.levels.title')} />}>
-      <Column align="center">
+      <Column align="center" gap="xs">
         <ScaleIn>
           <LevelBadge level={level} size={180} hasRays />
         </ScaleIn>

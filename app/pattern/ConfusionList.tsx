@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { FeatureRow } from '../../components/FeatureRow';
 import { ListGroup } from '../../components/ListGroup';
-import { Column, Icon, IconTile, Row, Text } from '../../components/ui';
+import { Column, Icon, Row, Text } from '../../components/ui';
 import { SPACING } from '../../constants/layout';
 import type { Confusion } from '../../domain/sounds';
 import { useTranslation } from '../../hooks/useAppearance';
@@ -27,10 +27,14 @@ function ConfusionRow({ confusion }: { confusion: Confusion }): ReactNode {
   const { kind, glyph } = getConfusionDisplay(confusion);
   return (
     <Row accessible gap="md" style={styles.row}>
-      <Row gap="xs">
-        <IconTile glyph={jamo} size={36} />
+      <Row aria-hidden gap="xs">
+        <Text language="ko" variant="headline" align="center" style={styles.glyph}>
+          {jamo}
+        </Text>
         <Icon name="arrow-forward" size={14} color="onSurfaceVariant" />
-        <IconTile glyph={glyph} size={36} color="error" />
+        <Text language="ko" variant="headline" color="error" align="center" style={styles.glyph}>
+          {glyph}
+        </Text>
       </Row>
       <Column flex={1}>
         <Text weight={600}>
@@ -64,4 +68,4 @@ export function ConfusionList({ confusions }: { confusions: Confusion[] }): Reac
   );
 }
 
-const styles = StyleSheet.create({ row: { paddingVertical: SPACING.md } });
+const styles = StyleSheet.create({ row: { paddingVertical: SPACING.md }, glyph: { minWidth: 28 } });

@@ -1,7 +1,7 @@
 import type { Pattern } from '@ttobak/korean';
 import type { ReactNode } from 'react';
 
-import { Card, IconTile, Row, Text } from '../../components/ui';
+import { Card, Row, Text } from '../../components/ui';
 import { RADIUS } from '../../constants/layout';
 import { useTranslation } from '../../hooks/useAppearance';
 
@@ -26,10 +26,19 @@ export function PatternOverview({ pattern }: { pattern: Pattern }): ReactNode {
         aria-label={letters.join(', ')}
         accessibilityLanguage="ko"
         isWrapping
-        gap="xs"
+        gap="md"
       >
         {letters.map((jamo) => (
-          <IconTile key={jamo} glyph={jamo} size={38} />
+          <Text
+            key={jamo}
+            language="ko"
+            variant="headline"
+            size={28}
+            color="primary"
+            allowFontScaling={false}
+          >
+            {jamo}
+          </Text>
         ))}
       </Row>
       <Text>{t(`progress.pattern.descriptions.${pattern}`)}</Text>

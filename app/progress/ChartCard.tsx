@@ -58,7 +58,11 @@ export function ChartCard(): ReactNode {
         {trend !== null && <ScoreChangeChip change={trend} />}
       </Row>
       <ScoreBars days={days} onSelectDate={openAttempts} />
-      <Touchable onPress={() => openAttempts(latestPractisedDate)} style={styles.link}>
+      <Touchable
+        aria-label={t('progress.chart.openAttempts')}
+        onPress={() => openAttempts(latestPractisedDate)}
+        style={styles.link}
+      >
         <Column flex={1}>
           <Text weight={600} color="primary">
             {t('progress.chart.openAttempts')}

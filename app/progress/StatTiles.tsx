@@ -12,31 +12,34 @@ import { useStackNavigation } from '../navigation/routes';
 import { useIsNarrowLayout } from './useIsNarrowLayout';
 
 const BADGE_SIZE = 34;
+/** Five digits do not fit beside the icon. */
+const MAX_INLINE_VALUE = 9999;
 
 interface StatTileProps {
   icon: ReactNode;
   value: number;
   label: string;
+  /** Puts the icon above the figures. */
+  isStacked: boolean;
   onPress?: () => void;
 }
 
-function StatTile({ icon, value, label, onPress }: StatTileProps): ReactNode {
+function StatTile({ icon, value, label, isStacked, onPress }: StatTileProps): ReactNode {
   const { formatNumber } = useTranslation();
-  const isNarrow = useIsNarrowLayout();
-  const align = isNarrow ? 'center' : 'left';
+  const align = isStacked ? 'center' : 'left';
   return (
     <Card
       radius={RADIUS.control}
       label={`${label}: ${formatNumber(value)}`}
       onPress={onPress}
       style={styles.tile}
-      contentStyle={[styles.content, !isNarrow && styles.horizontal]}
+      contentStyle={[styles.content, !isStacked && styles.horizontal]}
     >
       <Column justify="center" style={styles.icon}>
         {icon}
       </Column>
       <Column style={styles.figures}>
-        <Text language="en" variant="title" align={align} numberOfLines={1} adjustsFontSizeToFit>
+        <Text language="en" variant="title" align={align} size={18}>
           {formatNumber(value)}
         </Text>
         <Text variant="caption" size={12} color="onSurfaceVariant" align={align}>
@@ -53,6 +56,7 @@ export function StatTiles(): ReactNode {
   const xp = useProgress(({ progress }) => progress.xp);
   const streak = useProgress(({ progress, today }) => getDisplayedStreak(progress, today));
   const { level } = getLevelProgress(xp);
+  const isStacked = useIsNarrowLayout() || xp > MAX_INLINE_VALUE;
 
   return (
     <Row align="stretch">
@@ -60,18 +64,21 @@ export function StatTiles(): ReactNode {
         icon={<LevelBadge level={level} size={BADGE_SIZE} />}
         value={level}
         label={t('progress.stats.level')}
+        isStacked={isStacked}
         onPress={() => navigation.navigate('Levels')}
       />
       <StatTile
         icon={<Icon name="flash" size={26} color="reward" />}
         value={xp}
         label={t('progress.stats.xp')}
+        isStacked={isStacked}
         onPress={() => navigation.navigate('Levels')}
       />
       <StatTile
         icon={<Icon name="flame" size={26} color={streak > 0 ? 'streak' : 'onSurfaceVariant'} />}
         value={streak}
         label={t('progress.stats.streak')}
+        isStacked={isStacked}
       />
     </Row>
   );

@@ -11,7 +11,7 @@ import { RADIUS, SPACING } from '../../constants/layout';
 import { PATTERN_GLYPHS } from '../../constants/patternGlyphs';
 import type { MonthReport } from '../../domain/progress';
 import { useTranslation } from '../../hooks/useAppearance';
-import { ImageBackground } from './ImageBackground';
+import { ReportBackground } from './ReportBackground';
 
 /** Ignores the system font scale, because the image has a fixed size. */
 function ImageText(textProps: TextProps): ReactNode {
@@ -82,7 +82,7 @@ export function ReportImage({ report }: { report: MonthReport }): ReactNode {
   const { t, formatDate, formatNumber } = useTranslation();
   return (
     <Column aria-hidden flex={1} justify="space-between" style={styles.content}>
-      <ImageBackground />
+      <ReportBackground />
       <Row justify="space-between">
         <Wordmark size={24} />
         <ImageText variant="caption" size={14}>
@@ -92,14 +92,7 @@ export function ReportImage({ report }: { report: MonthReport }): ReactNode {
       <Row gap="xs">
         <Column flex={1}>
           <ImageText variant="title">{t('progress.report.headline')}</ImageText>
-          <ImageText
-            language="en"
-            variant="display"
-            size={72}
-            color="reward"
-            numberOfLines={1}
-            adjustsFontSizeToFit
-          >
+          <ImageText language="en" variant="display" size={64} color="reward">
             {formatNumber(report.checks)}
           </ImageText>
           <ImageText style={styles.secondaryText}>

@@ -6,7 +6,7 @@ const GLOW_CENTER = { cx: 78, cy: 34 };
 const RING_RADII = [22, 33, 46, 61, 78];
 
 /** A blue glow with sound waves that spread from the medal. */
-export function ImageBackground(): ReactNode {
+export function ReportBackground(): ReactNode {
   return (
     <View aria-hidden style={StyleSheet.absoluteFill}>
       <Svg width="100%" height="100%" viewBox="0 0 100 100">
