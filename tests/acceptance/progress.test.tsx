@@ -1,0 +1,414 @@
+import { screen } from '@testing-library/react-native';
+
+import { FALLBACK_SENTENCES } from '../../content/challengeSentences';
+import { MINIMAL_PAIR_SETS } from '../../content/minimalPairs';
+import { getSoundGuide } from '../../content/sounds';
+import { createAttemptScore } from '../support/fakeServices';
+import { createItem } from '../support/progressBuilders';
+import { press, recordSpeech, renderApp, submitSearch } from '../support/renderApp';
+import { createScoreWithError } from '../support/scores';
+
+// The clock starts at noon on Monday 4 January 2027, and each recording totals 92.
+
+async function repeatAction(count: number, action: () => Promise<unknown>) {
+  for (let index = 0; index < count; index += 1) await action();
+}
+
+function recordItems(itemCount: number) {
+  return repeatAction(itemCount, async () => {
+    await recordSpeech();
+    await press('Next');
+  });
+}
+
+async function completeChallenge() {
+  await press(/^Today's challenge/);
+  await recordItems(5);
+  await press('Done');
+}
+
+function saveAttempt({ stores }, text: string, score = createAttemptScore(text)) {
+  return stores.progress.getState().recordAttempt(createItem(text), score, { kind: 'free' });
+}
+
+function saveTotal(tools, total: number, text = '물 주세요') {
+  return saveAttempt(tools, text, { ...createAttemptScore(text), total });
+}
+
+/** Leaves the clock on the day after the last completed challenge. */
+function addStreak({ learner, advanceDays }, dayCount: number) {
+  return repeatAction(dayCount, async () => {
+    await learner.practiseChallenge();
+    await advanceDays(1);
+  });
+}
+
+async function openProgress(addHistory?) {
+  const services = await renderApp({ addHistory });
+  await press('Progress', 'tab');
+  return services;
+}
+
+function listLabels(pattern: RegExp) {
+  return screen
+    .getAllByLabelText(pattern)
+    .map(({ props }) => props.accessibilityLabel ?? props['aria-label']);
+}
+
+describe('Home', () => {
+  test('check 6: a challenge takes a streak of 3 to 4, and a second one leaves it at 4', async () => {
+    await renderApp({ addHistory: (tools) => addStreak(tools, 3) });
+    expect(screen.getByLabelText(/streak 3$/)).toBeOnTheScreen();
+
+    await completeChallenge();
+    expect(screen.getByLabelText(/streak 4$/)).toBeOnTheScreen();
+
+    await completeChallenge();
+    expect(screen.getByLabelText(/streak 4$/)).toBeOnTheScreen();
+  });
+
+  test('check 7: after a missed day, a challenge resets a streak of 5 to 1', async () => {
+    await renderApp({
+      addHistory: async (tools) => {
+        // Reaches level 3 beforehand, so that no level-up dialog covers the challenge.
+        tools.learner.setImprovement(30);
+        await addStreak(tools, 5);
+        await tools.advanceDays(1);
+      },
+    });
+
+    await completeChallenge();
+
+    expect(screen.getByLabelText(/streak 1$/)).toBeOnTheScreen();
+  });
+
+  test('check 10: the 20th attempt reveals three patterns, weakest first', async () => {
+    const scoresByJamo = { ㄲ: 30, ㅋ: 40, ㄹ: 50 };
+    const score = createAttemptScore('까카라', ({ jamo }) => scoresByJamo[jamo] ?? 80);
+    await renderApp({
+      addHistory: (tools) => repeatAction(19, () => saveAttempt(tools, '까카라', score)),
+    });
+    expect(screen.getByText('Practise 1 more sentence to unlock diagnosis')).toBeOnTheScreen();
+
+    await press(/^Today's challenge/);
+    await recordSpeech();
+    await press('Close');
+
+    expect(listLabels(/average score/)).toEqual([
+      expect.stringContaining('Tense consonants'),
+      expect.stringContaining('Aspirated consonants'),
+      expect.stringContaining('The R/L sound'),
+    ]);
+  });
+
+  test('a challenge resumes at its next sentence after a restart', async () => {
+    await renderApp({ addHistory: ({ learner }) => learner.practiseChallenge(2) });
+
+    await press("Today's challenge, 2 of 5");
+    expect(screen.getByText('3 / 5')).toBeOnTheScreen();
+
+    await recordItems(3);
+    expect(screen.getByText('Challenge complete!')).toBeOnTheScreen();
+  });
+
+  test('Home shows, and an attempt is saved, while dailySentences hangs', async () => {
+    const dailySentences = jest.fn(() => new Promise(() => undefined));
+    await renderApp({
+      fixture: 'day7',
+      addHistory: async ({ services }) => {
+        services.api.dailySentences = dailySentences;
+        services.clock.setNow(new Date(2027, 0, 5, 12));
+      },
+    });
+    expect(dailySentences).toHaveBeenCalledTimes(1);
+    expect(screen.getByText('Picking your sentences…')).toBeOnTheScreen();
+
+    await submitSearch('물 주세요');
+    await recordSpeech();
+
+    expect(screen.getByText('+9 XP')).toBeOnTheScreen();
+  });
+
+  test('the attempt that reaches 100 XP opens the level-up dialog', async () => {
+    await renderApp({ addHistory: (tools) => repeatAction(11, () => saveTotal(tools, 90)) });
+
+    await submitSearch('물 주세요');
+    await recordSpeech();
+
+    expect(screen.getByText('Level 2: Sprout!')).toBeOnTheScreen();
+  });
+});
+
+describe('Progress', () => {
+  test('a new learner sees the empty states', async () => {
+    await openProgress();
+
+    expect(screen.getByText('Your chart starts today')).toBeOnTheScreen();
+    expect(listLabels(/no score yet$/)).toHaveLength(7);
+    expect(screen.getByText('Your report arrives in 30 days')).toBeOnTheScreen();
+  });
+
+  test('the empty chart leads to Learn', async () => {
+    await openProgress();
+
+    await press('Choose a lesson');
+
+    expect(screen.getByRole('tab', { name: 'Learn' })).toBeSelected();
+  });
+
+  test('a missed day shows a streak of 0 and keeps the best streak', async () => {
+    await openProgress(async (tools) => {
+      await addStreak(tools, 2);
+      await tools.advanceDays(1);
+    });
+
+    expect(screen.getByLabelText('Day streak: 0')).toBeOnTheScreen();
+    expect(screen.getByText('Best streak: 2 days')).toBeOnTheScreen();
+  });
+
+  test('the chart has a bar only for each practised day', async () => {
+    await openProgress(async (tools) => {
+      await saveTotal(tools, 60);
+      await tools.advanceDays(2);
+      await saveTotal(tools, 80);
+    });
+
+    expect(listLabels(/^January/)).toEqual([
+      'January 4, average score 60',
+      'January 6, average score 80',
+    ]);
+  });
+
+  test('the level tile opens all eight levels, each with its state', async () => {
+    await openProgress((tools) => repeatAction(12, () => saveTotal(tools, 100)));
+
+    await press('Level: 2');
+
+    expect(screen.getByText('180 XP to the next level')).toBeOnTheScreen();
+    expect(listLabels(/Reached$/)).toEqual(['Seedling, Level 1 · 0 XP, Reached']);
+    expect(listLabels(/Current$/)).toEqual(['Sprout, Level 2 · 100 XP, Current']);
+    expect(listLabels(/Locked$/)).toHaveLength(6);
+  });
+});
+
+describe('Attempts', () => {
+  async function addAttempts(tools) {
+    await saveTotal(tools, 60, '물 주세요');
+    await saveTotal(tools, 80, '밥 주세요');
+    await tools.advanceDays(1);
+  }
+
+  test("a bar opens that day's attempts, newest first", async () => {
+    await openProgress(addAttempts);
+
+    await press('January 4, average score 70');
+
+    expect(listLabels(/^12:00\sPM/)).toEqual([
+      expect.stringContaining('밥 주세요, score 80'),
+      expect.stringContaining('물 주세요, score 60'),
+    ]);
+  });
+
+  test('an attempt expands to its four scores and its syllables', async () => {
+    await openProgress(addAttempts);
+    await press("See each day's attempts");
+
+    await press(/밥 주세요/);
+
+    for (const label of ['Total: 80', 'Accuracy: 90', 'Fluency: 90', 'Completeness: 100']) {
+      expect(screen.getByLabelText(label)).toBeOnTheScreen();
+    }
+    expect(screen.getByRole('button', { name: '밥, score 90' })).toBeOnTheScreen();
+  });
+
+  test('paging to a day without practice shows the empty state', async () => {
+    await openProgress(addAttempts);
+    await press("See each day's attempts");
+
+    await press('Next day');
+
+    expect(screen.getByText('No practice on this day')).toBeOnTheScreen();
+  });
+
+  test('paging stops at the start date and at today', async () => {
+    await openProgress(addAttempts);
+
+    await press("See each day's attempts");
+    expect(screen.getByLabelText('Previous day')).toBeDisabled();
+
+    await press('Next day');
+    expect(screen.getByLabelText('Next day')).toBeDisabled();
+  });
+
+  test('a pending read shows the loading state', async () => {
+    const { storage } = await openProgress(addAttempts);
+    jest.spyOn(storage, 'getItem').mockReturnValueOnce(new Promise(() => undefined));
+
+    await press("See each day's attempts");
+
+    expect(screen.getByLabelText('Loading attempts')).toBeOnTheScreen();
+  });
+
+  test('a failed read can be retried', async () => {
+    const { storage } = await openProgress(addAttempts);
+    jest.spyOn(storage, 'getItem').mockRejectedValueOnce(new Error('Read failed'));
+
+    await press("See each day's attempts");
+    expect(screen.getByText("We couldn't load this day")).toBeOnTheScreen();
+
+    await press('Retry');
+    expect(screen.getByText('2 attempts')).toBeOnTheScreen();
+  });
+});
+
+describe('Pattern', () => {
+  async function openTensePattern() {
+    const error = { jamo: 'ㄸ', errorType: 'substitution', recognizedJamo: 'ㄷ' };
+    const score = createScoreWithError('딸기', error);
+    await openProgress((tools) => repeatAction(3, () => saveAttempt(tools, '딸기', score)));
+    await press('Tense consonants, average score 24');
+  }
+
+  test('a confusion shows with its count', async () => {
+    await openTensePattern();
+
+    expect(screen.getByText('ㄸ sounded like ㄷ')).toBeOnTheScreen();
+    expect(screen.getByText('Initial · 3 times')).toBeOnTheScreen();
+  });
+
+  test('a weak sound opens its lesson', async () => {
+    await openTensePattern();
+
+    await press('Initial ㄸ, average score 24');
+
+    expect(screen.getByText(getSoundGuide('ㄸ', 'initial').advice.en.tip)).toBeOnTheScreen();
+  });
+
+  test('Practise opens a sentence of the pattern that was not just attempted', async () => {
+    const findSentence = () =>
+      FALLBACK_SENTENCES.tense.find(({ text }) => screen.queryByLabelText(text));
+    await openTensePattern();
+    await press('Practise');
+    const attemptedSentence = findSentence();
+    await recordSpeech();
+    await press('Close');
+
+    await press('Practise');
+
+    expect(findSentence().id).not.toBe(attemptedSentence.id);
+  });
+
+  test("the listening drill offers one of the pattern's minimal pairs", async () => {
+    await openTensePattern();
+
+    await press('Listening drill');
+
+    const visibleSets = MINIMAL_PAIR_SETS.filter(({ words }) =>
+      words.every(({ text }) => screen.queryByLabelText(text)),
+    );
+    expect(visibleSets.map(({ pattern }) => pattern)).toContain('tense');
+  });
+
+  test('a graduated pattern shows its graduation date', async () => {
+    await openProgress((tools) => repeatAction(20, () => saveAttempt(tools, '딸기')));
+
+    await press('Tense consonants, average score 90, graduated');
+
+    expect(screen.getByText('You reached the goal on January 4, 2027.')).toBeOnTheScreen();
+  });
+});
+
+describe('WeeklyPlan', () => {
+  test('finishing the first step unlocks only the second', async () => {
+    await openProgress(({ learner }) => learner.practisePlanStep(4));
+    await press(/This week's plan/);
+    expect(screen.queryByRole('button', { name: /^Track sentences/ })).not.toBeOnTheScreen();
+
+    await press('Continue step 1');
+    await recordItems(1);
+    await press('Done');
+
+    expect(screen.getByRole('button', { name: /^Track sentences, 0 of 5/ })).toBeOnTheScreen();
+    expect(screen.getByText('Opens after step 2')).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['new', /^Typical weak sounds for your native language/],
+    ['day7', /^Your three weakest patterns/],
+  ])('with the %s fixture, the patterns are labelled %s', async (fixture, expectedLabel) => {
+    await renderApp({ fixture });
+
+    await press(/This week/);
+
+    expect(screen.getByText(expectedLabel)).toBeOnTheScreen();
+  });
+
+  test('the re-check shows the score before and after', async () => {
+    await openProgress(async (tools) => {
+      await saveTotal(tools, 30, '물 주세요');
+      await repeatAction(2, () => tools.learner.practisePlanStep());
+    });
+    await press(/This week's plan/);
+
+    await press(/^Re-check, 0 of 5/);
+    await recordSpeech();
+    await press('Close');
+
+    expect(screen.getByLabelText('물 주세요, before: 30, after: 92')).toBeOnTheScreen();
+  });
+
+  test('a finished plan says when the next one opens', async () => {
+    await openProgress(({ learner }) => repeatAction(3, () => learner.practisePlanStep()));
+
+    await press(/This week's plan/);
+
+    expect(screen.getByText('A new plan opens on Monday.')).toBeOnTheScreen();
+  });
+});
+
+describe('Report', () => {
+  /** Saves one attempt on the start date, one on `secondAttemptDay`, and opens Day 30's report. */
+  async function openReport(secondAttemptDay = 29) {
+    const services = await openProgress(async (tools) => {
+      await saveTotal(tools, 60);
+      await tools.advanceDays(secondAttemptDay);
+      await saveTotal(tools, 78);
+      await tools.advanceDays(30 - secondAttemptDay);
+    });
+    await press(/Your Day 30 report is ready/);
+    return services;
+  }
+
+  test('the report shows the checks, the score change and the graduated sounds', async () => {
+    await openReport();
+
+    for (const text of ['2 checks', 'Score change: +18', '0 sounds graduated']) {
+      expect(screen.getByText(text)).toBeOnTheScreen();
+    }
+  });
+
+  test('without practice in the last week, the report says why it has no score change', async () => {
+    await openReport(15);
+
+    expect(screen.getByText(/needs a score in both the first and the last/)).toBeOnTheScreen();
+  });
+
+  test('sharing captures a view that Android does not flatten', async () => {
+    const { sharing } = await openReport();
+    const shareViewAsImage = jest.spyOn(sharing, 'shareViewAsImage');
+
+    await press('Share as an image');
+
+    const [viewRef] = shareViewAsImage.mock.lastCall;
+    expect(viewRef.current.props.collapsable).toBe(false);
+  });
+
+  test('a sharing failure shows a toast', async () => {
+    const { sharing } = await openReport();
+    jest.spyOn(sharing, 'shareViewAsImage').mockRejectedValue(new Error('Capture failed'));
+
+    await press('Share as an image');
+
+    expect(screen.getByText("We couldn't share the image. Please try again.")).toBeOnTheScreen();
+  });
+});
