@@ -36,17 +36,16 @@ function resample(input: Float32Array, inputRateHz: number): Float32Array {
   const kernels = Array.from({ length: PHASE_COUNT }, (_, phase) =>
     createKernel(radius, cutoff, phase / PHASE_COUNT),
   );
-  const paddedInput = new Float32Array(input.length + 2 * radius);
-  paddedInput.set(input, radius - 1);
 
   const output = new Float32Array(Math.round(input.length / step));
   for (let outputIndex = 0; outputIndex < output.length; outputIndex++) {
     const position = Math.round(outputIndex * step * PHASE_COUNT);
-    const startIndex = Math.floor(position / PHASE_COUNT);
+    const startIndex = Math.floor(position / PHASE_COUNT) - (radius - 1);
+    const endIndex = Math.min(input.length, startIndex + 2 * radius);
     const kernel = kernels[position % PHASE_COUNT];
     let sample = 0;
-    for (let tapIndex = 0; tapIndex < kernel.length; tapIndex++) {
-      sample += kernel[tapIndex] * paddedInput[startIndex + tapIndex];
+    for (let index = Math.max(0, startIndex); index < endIndex; index++) {
+      sample += kernel[index - startIndex] * input[index];
     }
     output[outputIndex] = sample;
   }

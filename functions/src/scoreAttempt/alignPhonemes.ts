@@ -23,13 +23,16 @@ export interface AlignedPhoneme {
   extraAfter: RecognizedPhoneme[];
 }
 
-/** The cheapest alignment of the first `expectedCount` and `recognizedCount` phonemes. */
-interface Path {
-  expectedCount: number;
-  recognizedCount: number;
-  cost: number;
-  lastStep: 'pair' | 'variant' | 'omitted' | 'extra';
-  previous: Path | null;
+type StepKind = 'pair' | 'variant' | 'omitted' | 'extra';
+
+/**
+ * The last step of the cheapest path to each cell. The cell for `e` expected and `r` recognized
+ * phonemes has the index `e * rowLength + r`.
+ */
+interface PathTable {
+  rowLength: number;
+  stepKinds: StepKind[];
+  previousCells: Int32Array;
 }
 
 function getPairCost(expected: Phoneme, recognized: RecognizedPhoneme): number {
@@ -64,64 +67,48 @@ function getWordLength({ phonemes, syllables }: TextAnalysis, phonemeIndex: numb
 }
 
 /** Weighted edit distance, with further steps for an accepted variant and for an unread word. */
-function findCheapestPath(
+function findCheapestPaths(
   analysis: TextAnalysis,
   recognized: RecognizedPhoneme[],
   replacements: Replacement[],
-): Path {
+): PathTable {
   const { phonemes } = analysis;
-  const paths = Array.from({ length: phonemes.length + 1 }, (): Path[] => []);
-  paths[0][0] = { expectedCount: 0, recognizedCount: 0, cost: 0, lastStep: 'pair', previous: null };
+  const rowLength = recognized.length + 1;
+  const cellCount = (phonemes.length + 1) * rowLength;
+  const costs = new Float32Array(cellCount).fill(Infinity, 1);
+  const stepKinds = new Array<StepKind>(cellCount);
+  const previousCells = new Int32Array(cellCount);
 
-  function extendPath(
-    previous: Path,
-    lastStep: Path['lastStep'],
-    expectedLength: number,
-    recognizedLength: number,
-    stepCost: number,
-  ): void {
-    const expectedCount = previous.expectedCount + expectedLength;
-    const recognizedCount = previous.recognizedCount + recognizedLength;
-    const cost = previous.cost + stepCost;
+  function tryStep(kind: StepKind, cell: number, cellOffset: number, stepCost: number): void {
+    const nextCell = cell + cellOffset;
     // On a tie the later step wins, which pairs the recognized phonemes as early as possible.
-    if (cost <= (paths[expectedCount][recognizedCount]?.cost ?? Infinity)) {
-      paths[expectedCount][recognizedCount] = {
-        expectedCount,
-        recognizedCount,
-        cost,
-        lastStep,
-        previous,
-      };
-    }
+    if (costs[cell] + stepCost > costs[nextCell]) return;
+    costs[nextCell] = costs[cell] + stepCost;
+    stepKinds[nextCell] = kind;
+    previousCells[nextCell] = cell;
   }
 
-  paths.forEach((row, expectedIndex) => {
+  for (let expectedIndex = 0; expectedIndex <= phonemes.length; expectedIndex++) {
     const expected = phonemes.at(expectedIndex);
     const wordLength = getWordLength(analysis, expectedIndex);
-    const variants = replacements
-      .filter(({ startIndex }) => startIndex === expectedIndex)
-      .map((replacement) => ({
-        ...replacement,
-        requiredJamo: listRequiredJamo(replacement, phonemes),
-      }));
+    const unreadWordCost = wordLength * UNREAD_WORD_GAP_COST;
+    const variants = replacements.filter(({ startIndex }) => startIndex === expectedIndex);
 
-    for (let recognizedIndex = 0; recognizedIndex <= recognized.length; recognizedIndex++) {
-      const path = row[recognizedIndex];
+    for (let recognizedIndex = 0; recognizedIndex < rowLength; recognizedIndex++) {
+      const cell = expectedIndex * rowLength + recognizedIndex;
       const next = recognized.at(recognizedIndex);
-      if (expected && next) extendPath(path, 'pair', 1, 1, getPairCost(expected, next));
-      if (expected) extendPath(path, 'omitted', 1, 0, GAP_COST);
-      if (next) extendPath(path, 'extra', 0, 1, next.isFirstVowel ? EXTRA_WORD_GAP_COST : GAP_COST);
-      if (wordLength > 0) {
-        extendPath(path, 'omitted', wordLength, 0, wordLength * UNREAD_WORD_GAP_COST);
-      }
-      for (const { startIndex, endIndex, jamo, requiredJamo } of variants) {
-        if (hasJamoAt(recognized, recognizedIndex, requiredJamo)) {
-          extendPath(path, 'variant', endIndex - startIndex, jamo.length, VARIANT_COST);
-        }
+      if (expected && next) tryStep('pair', cell, rowLength + 1, getPairCost(expected, next));
+      if (expected) tryStep('omitted', cell, rowLength, GAP_COST);
+      if (next) tryStep('extra', cell, 1, next.isFirstVowel ? EXTRA_WORD_GAP_COST : GAP_COST);
+      if (wordLength > 0) tryStep('omitted', cell, wordLength * rowLength, unreadWordCost);
+      for (const variant of variants) {
+        if (!hasJamoAt(recognized, recognizedIndex, listRequiredJamo(variant, phonemes))) continue;
+        const replacedCount = variant.endIndex - variant.startIndex;
+        tryStep('variant', cell, replacedCount * rowLength + variant.jamo.length, VARIANT_COST);
       }
     }
-  });
-  return paths[phonemes.length][recognized.length];
+  }
+  return { rowLength, stepKinds, previousCells };
 }
 
 /** Returns one entry for each of `analysis.phonemes`, aligned against the closest variant. */
@@ -130,19 +117,20 @@ export function alignPhonemes(
   recognized: RecognizedPhoneme[],
   replacements: Replacement[],
 ): AlignedPhoneme[] {
+  const { rowLength, stepKinds, previousCells } = findCheapestPaths(
+    analysis,
+    recognized,
+    replacements,
+  );
   const counterparts = analysis.phonemes.map((): AlignedPhoneme['recognized'] => 'omitted');
   const extras = Array.from({ length: counterparts.length + 1 }, (): RecognizedPhoneme[] => []);
-  let path = findCheapestPath(analysis, recognized, replacements);
-  while (path.previous) {
-    const { previous, lastStep, expectedCount } = path;
-    const phoneme = recognized[previous.recognizedCount];
-    if (lastStep === 'extra') {
-      extras[expectedCount].unshift(phoneme);
-    } else {
-      const counterpart = lastStep === 'pair' ? phoneme : lastStep;
-      counterparts.fill(counterpart, previous.expectedCount, expectedCount);
-    }
-    path = previous;
+  for (let cell = previousCells.length - 1; cell > 0; cell = previousCells[cell]) {
+    const kind = stepKinds[cell];
+    const startIndex = Math.floor(previousCells[cell] / rowLength);
+    const endIndex = Math.floor(cell / rowLength);
+    const phoneme = recognized[previousCells[cell] % rowLength];
+    if (kind === 'extra') extras[startIndex].unshift(phoneme);
+    else counterparts.fill(kind === 'pair' ? phoneme : kind, startIndex, endIndex);
   }
   return counterparts.map((counterpart, index) => ({
     recognized: counterpart,

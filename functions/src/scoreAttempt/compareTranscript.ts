@@ -1,4 +1,5 @@
 import type { Phoneme, TextAnalysis } from '@ttobak/korean';
+import { at } from 'es-toolkit';
 
 import { type AlignedPhoneme, alignPhonemes } from './alignPhonemes';
 import { isSameSound } from './phoneticDistance';
@@ -7,6 +8,7 @@ import type { Replacement } from './replacements';
 
 /** An added vowel can bring a consonant with it: 밥 as 밥프. */
 const MAX_ADDED_PHONEME_COUNT = 2;
+const LATIN_LETTER = /[a-z]/i;
 
 /** How the transcript differs from the expected pronunciation at one phoneme. */
 export type TranscriptFinding =
@@ -14,8 +16,6 @@ export type TranscriptFinding =
   | {
       kind:
         | 'match'
-        /** Part of an accepted variant. */
-        | 'variant'
         | 'omission'
         /** ㄹ between vowels held as [l]: 머리 as 멀리. */
         | 'lateralization'
@@ -74,7 +74,7 @@ function comparePhoneme(
   next: Phoneme | undefined,
 ): TranscriptFinding {
   const { recognized, extraBefore, extraAfter } = aligned;
-  if (recognized === 'variant') return { kind: 'variant' };
+  if (recognized === 'variant') return { kind: 'match' };
   if (recognized === 'omitted') return { kind: 'omission' };
   const substitution = findSubstitution(expected, recognized);
   if (expected.position === 'medial')
@@ -91,11 +91,14 @@ function comparePhoneme(
 }
 
 /** Replaces the findings that concern a whole word rather than its phonemes. */
-function generalizeWordFindings(findings: TranscriptFinding[]): TranscriptFinding[] {
-  // A variant can drop a consonant, so it also fits a word that was not read.
-  const requiredFindings = findings.filter(({ kind }) => kind !== 'variant');
-  const isMissing =
-    requiredFindings.length > 0 && requiredFindings.every(({ kind }) => kind === 'omission');
+function generalizeWordFindings(
+  findings: TranscriptFinding[],
+  phonemes: Phoneme[],
+): TranscriptFinding[] {
+  // Only vowels count: a consonant can be carried over from the previous word, or be optional.
+  const isMissing = findings.every(
+    ({ kind }, index) => kind === 'omission' || phonemes[index].position !== 'medial',
+  );
   if (isMissing) return findings.map(() => ({ kind: 'missingWord' }));
   const substitutionCount = findings.filter(({ kind }) => kind === 'substitution').length;
   if (substitutionCount <= Math.max(1, findings.length / 2)) return findings;
@@ -117,8 +120,8 @@ function excuseNeighboursOfMissingWords(
 }
 
 /**
- * One finding for each of `analysis.phonemes`. Returns null when `transcript` has no Hangul, or has
- * Latin letters, whose unknown pronunciation would look like an omission: TV를 for 티비를.
+ * One finding for each of `analysis.phonemes`. Returns null when `transcript` has no Hangul, or
+ * writes Hangul in Latin letters, which would look like an omission: TV를 for 티비를.
  */
 export function compareTranscript(
   analysis: TextAnalysis,
@@ -127,14 +130,17 @@ export function compareTranscript(
 ): TranscriptFinding[] | null {
   const { phonemes, syllables } = analysis;
   const recognized = pronounceTranscript(transcript, analysis);
-  if (recognized.length === 0 || /[a-z]/i.test(transcript)) return null;
+  const hasUnexpectedLatin = LATIN_LETTER.test(transcript) && !LATIN_LETTER.test(analysis.reading);
+  if (recognized.length === 0 || hasUnexpectedLatin) return null;
   const findings = alignPhonemes(analysis, recognized, replacements).map((aligned, index) =>
     comparePhoneme(phonemes[index], aligned, phonemes.at(index + 1)),
   );
-  const findingsByWord = Map.groupBy(
-    findings,
-    (_, index) => syllables[phonemes[index].syllableIndex].wordIndex,
+  const indexesByWord = Map.groupBy(
+    phonemes.keys(),
+    (index) => syllables[phonemes[index].syllableIndex].wordIndex,
   );
-  const wordFindings = [...findingsByWord.values()].flatMap(generalizeWordFindings);
+  const wordFindings = [...indexesByWord.values()].flatMap((indexes) =>
+    generalizeWordFindings(at(findings, indexes), at(phonemes, indexes)),
+  );
   return excuseNeighboursOfMissingWords(wordFindings, phonemes);
 }

@@ -85,7 +85,6 @@ function judgeFinding(
         { isAttributed: false },
       );
     case 'match':
-    case 'variant':
     case 'missingWord':
       return null;
   }
