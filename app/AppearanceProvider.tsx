@@ -1,23 +1,15 @@
-import { FREE_THEMES, type ThemeName } from '@ttobak/api';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useMemo, useState } from 'react';
 import { useColorScheme } from 'react-native';
 import { createStore, useStore } from 'zustand';
 
-import { type Theme, THEMES } from '../constants/colors';
+import { THEMES } from '../constants/colors';
 import { TEXT_SCALES } from '../constants/typography';
-import { createDefaultPreferences } from '../domain/preferences';
+import { createDefaultPreferences, getAppliedTheme } from '../domain/preferences';
 import { type Appearance, AppearanceContext } from '../hooks/useAppearance';
 import { useServices } from '../hooks/useServices';
 import { createTranslator } from '../locales/translator';
 import type { Stores } from '../stores/createStores';
-
-/** A Plus theme stays selected after the subscription ends, but is no longer applied. */
-function resolveTheme(themeName: ThemeName, isPlus: boolean, isSystemDark: boolean): Theme {
-  const isAllowed = isPlus || FREE_THEMES.some((name) => name === themeName);
-  if (isAllowed && themeName !== 'system') return THEMES[themeName];
-  return isSystemDark ? THEMES.dark : THEMES.light;
-}
 
 interface AppearanceProviderProps {
   /** Null while signed out, when the device's defaults apply. */
@@ -34,7 +26,9 @@ export function AppearanceProvider({ stores, children }: AppearanceProviderProps
   const { preferences, entitlement } = stores ?? signedOutStores;
   const { uiLang, theme: themeName, textSize, isHapticsEnabled } = useStore(preferences);
   const { isPlus } = useStore(entitlement);
-  const theme = resolveTheme(themeName, isPlus, useColorScheme() === 'dark');
+  const systemTheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const appliedTheme = getAppliedTheme(themeName, isPlus);
+  const theme = THEMES[appliedTheme === 'system' ? systemTheme : appliedTheme];
   const translator = useMemo(() => createTranslator(uiLang), [uiLang]);
 
   const appearance = useMemo<Appearance>(

@@ -138,3 +138,14 @@ export const SCRIM_COLOR = '#00000099';
 export function getTint(color: string): string {
   return `${color}24`;
 }
+
+/** `getTint` over the surface colour. On the light background, a translucent blue looks grey. */
+export function getOpaqueTint(colors: Colors, name: ColorName): string {
+  const channels = [1, 3, 5].map((offset) => {
+    const [surface, accent] = [colors.surface, colors[name]].map((color) =>
+      parseInt(color.slice(offset, offset + 2), 16),
+    );
+    return Math.round(surface + (accent - surface) * 0.14);
+  });
+  return `rgb(${channels.join(', ')})`;
+}

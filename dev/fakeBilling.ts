@@ -1,8 +1,16 @@
+import { noop } from 'es-toolkit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Billing, BillingPlan, Purchase } from '../services/types';
 
-export const BILLING_MODES = ['success', 'cancel', 'failure', 'pending', 'unavailable'] as const;
+export const BILLING_MODES = [
+  'success',
+  'cancel',
+  'failure',
+  'pending',
+  'unavailable',
+  'unresponsive',
+] as const;
 type BillingMode = (typeof BILLING_MODES)[number];
 
 interface FakeBillingState {
@@ -31,6 +39,7 @@ export function createFakeBilling(createUuid: () => string): FakeBilling {
 
     getStatus: () => {
       const { mode, purchases } = store.getState();
+      if (mode === 'unresponsive') return new Promise(noop);
       if (mode === 'unavailable') return Promise.resolve({ isAvailable: false });
       return Promise.resolve({ isAvailable: true, plans: PLANS, purchases });
     },

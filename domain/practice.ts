@@ -1,9 +1,13 @@
-import { splitText } from '@ttobak/korean';
+import { type Pattern, splitText } from '@ttobak/korean';
 
+import { FALLBACK_SENTENCES } from '../content/challengeSentences';
 import type { ContentItem, ContentUnit } from '../content/types';
 import type { PracticeContext, PracticeItem } from './events';
 import type { DailyChallenge, PlanStep, Progress } from './progress';
+import { listPatternSentences } from './sentenceSelection';
 import { toPracticeItem } from './units';
+
+const PATTERN_SENTENCE_COUNT = 5;
 
 export type { PracticeContext, PracticeItem };
 
@@ -70,4 +74,17 @@ export function createPlanSession(step: PlanStep): PracticeSession {
     startIndex: getResumeIndex(step.entries, ({ afterTotal }) => afterTotal !== null),
     context: { kind: 'plan', stepKind: step.kind },
   };
+}
+
+/** Takes the bundled sentences of `pattern` that were attempted least recently. */
+export function createPatternSession(
+  pattern: Pattern,
+  { recentTotals }: Progress,
+  today: string,
+): PracticeSession {
+  const recentIds = recentTotals
+    .flatMap(({ text }) => FALLBACK_SENTENCES[pattern].filter((item) => item.text === text))
+    .map(({ id }) => id);
+  const sentences = listPatternSentences([pattern], today, recentIds);
+  return createFreeSession(sentences.slice(0, PATTERN_SENTENCE_COUNT), 'challenge');
 }

@@ -1,4 +1,4 @@
-import { userDocumentSchema } from '@ttobak/api';
+import { PLUS_THEMES, type ThemeName, userDocumentSchema } from '@ttobak/api';
 import { z } from 'zod';
 
 import { getDeviceLanguage } from './language';
@@ -32,4 +32,13 @@ export function createDefaultPreferences(languageTags: string[]): Preferences {
     isHapticsEnabled: true,
     reminderTime: null,
   };
+}
+
+export function isThemeLocked(theme: ThemeName, isPlus: boolean): boolean {
+  return !isPlus && PLUS_THEMES.some((plusTheme) => plusTheme === theme);
+}
+
+/** A Plus theme stays selected after the subscription ends, but is no longer applied. */
+export function getAppliedTheme(theme: ThemeName, isPlus: boolean): ThemeName {
+  return isThemeLocked(theme, isPlus) ? 'system' : theme;
 }

@@ -3,7 +3,7 @@ import { groupBy, uniq } from 'es-toolkit';
 import { type ReactNode, useMemo } from 'react';
 
 import { Column, Icon, Row, Text } from '../../components/ui';
-import { getTint } from '../../constants/colors';
+import { getOpaqueTint } from '../../constants/colors';
 import { RADIUS, SPACING } from '../../constants/layout';
 import { createStylesHook } from '../../hooks/useAppearance';
 import { usePreferences } from '../../hooks/useStores';
@@ -58,7 +58,7 @@ const useStyles = createStylesHook(({ colors }) => ({
   panel: {
     padding: SPACING.md,
     borderRadius: RADIUS.control,
-    backgroundColor: getTint(colors.primary),
+    backgroundColor: getOpaqueTint(colors, 'primary'),
   },
   heading: { rowGap: 0 },
 }));

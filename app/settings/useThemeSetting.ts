@@ -1,5 +1,6 @@
-import { PLUS_THEMES, type ThemeName } from '@ttobak/api';
+import type { ThemeName } from '@ttobak/api';
 
+import { getAppliedTheme, isThemeLocked } from '../../domain/preferences';
 import { usePreference } from '../../hooks/usePreference';
 import { useEntitlement } from '../../hooks/useStores';
 
@@ -14,9 +15,9 @@ export function useThemeSetting(): ThemeSetting {
   const isPlus = useEntitlement((state) => state.isPlus);
   const [theme, setTheme] = usePreference('theme');
 
-  function isThemeLocked(name: ThemeName): boolean {
-    return !isPlus && PLUS_THEMES.some((plusTheme) => plusTheme === name);
-  }
-
-  return { appliedTheme: isThemeLocked(theme) ? 'system' : theme, isThemeLocked, setTheme };
+  return {
+    appliedTheme: getAppliedTheme(theme, isPlus),
+    isThemeLocked: (name) => isThemeLocked(name, isPlus),
+    setTheme,
+  };
 }

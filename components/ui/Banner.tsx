@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { type ColorName, getTint } from '../../constants/colors';
+import { type ColorName, getOpaqueTint } from '../../constants/colors';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../constants/layout';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useTheme } from '../../hooks/useAppearance';
@@ -29,7 +29,7 @@ export function Banner({
   const { colors } = useTheme();
   useAnnouncement(message);
   return (
-    <Row gap="md" style={[styles.banner, { backgroundColor: getTint(colors[color]) }]}>
+    <Row gap="md" style={[styles.banner, { backgroundColor: getOpaqueTint(colors, color) }]}>
       <Icon name={icon} size={20} color={color} />
       <Column flex={1} style={styles.text}>
         <Text weight={600}>{message}</Text>

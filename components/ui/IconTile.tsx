@@ -1,3 +1,4 @@
+import { isHangulSyllable } from '@ttobak/korean';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -22,7 +23,7 @@ export function IconTile({ color = 'primary', size = 40, ...content }: IconTileP
         <Text
           language="ko"
           variant="title"
-          size={size * 0.48}
+          size={size * (isHangulSyllable(content.glyph) ? 0.48 : 0.64)}
           color={color}
           allowFontScaling={false}
         >

@@ -1,7 +1,7 @@
 import type { Language } from '@ttobak/api';
 import type { ReactNode } from 'react';
 
-import { getTint } from '../../constants/colors';
+import { getOpaqueTint } from '../../constants/colors';
 import { RADIUS, SPACING } from '../../constants/layout';
 import { createStylesHook } from '../../hooks/useAppearance';
 import { Icon } from './Icon';
@@ -71,5 +71,5 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderColor: colors.outline,
     backgroundColor: colors.surface,
   },
-  selected: { borderColor: colors.primary, backgroundColor: getTint(colors.primary) },
+  selected: { borderColor: colors.primary, backgroundColor: getOpaqueTint(colors, 'primary') },
 }));

@@ -1,5 +1,12 @@
 import { createRecorder } from '../../services/audio/recorder';
-import type { AudioCache, AudioUris, Permissions, Services } from '../../services/types';
+import type {
+  AudioCache,
+  AudioUris,
+  PermissionName,
+  Permissions,
+  PermissionStatus,
+  Services,
+} from '../../services/types';
 import { createBrowserMicrophone } from './browserMicrophone';
 
 /** Replacements for the adapters that cannot run in a browser. */
@@ -36,14 +43,17 @@ function createMemoryAudioCache(): AudioCache {
 }
 
 function createBrowserPermissions(permissions: Permissions): Permissions {
+  // In a browser, expo-audio shows the prompt when it is only asked for the status.
+  async function getStatus(name: PermissionName): Promise<PermissionStatus> {
+    const { state } = await navigator.permissions.query({ name });
+    if (state !== 'prompt') return state;
+    // Reminders are only logged here, so they need no prompt.
+    return name === 'notifications' ? 'granted' : 'undetermined';
+  }
+
   return {
-    // In a browser, expo-audio shows the prompt when it is only asked for the status.
-    getStatus: async (name) => {
-      if (name === 'notifications') return 'granted';
-      const { state } = await navigator.permissions.query({ name });
-      return state === 'prompt' ? 'undetermined' : state;
-    },
-    request: async (name) => (name === 'notifications' ? 'granted' : permissions.request(name)),
+    getStatus,
+    request: (name) => (name === 'notifications' ? getStatus(name) : permissions.request(name)),
     openSettings: () =>
       showAlert('A phone opens Settings here. In a browser, use the site settings, then reload.'),
   };

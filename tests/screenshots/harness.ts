@@ -7,6 +7,7 @@ import { type FakeServices, prepareProfile, type ProfileOptions } from '../suppo
 
 const FRIDAY_MORNING = new Date(2027, 0, 8, 9, 41);
 const ANIMATION_DURATION_MS = 800;
+const RECORDING_DURATION_MS = 1200;
 const ERROR_STATUSES = {
   quotaExceeded: 'RESOURCE_EXHAUSTED',
   timeout: 'DEADLINE_EXCEEDED',
@@ -18,6 +19,7 @@ type PermissionSetting = 'granted' | 'denied' | 'prompt';
 interface OpenOptions extends ProfileOptions {
   microphone?: PermissionSetting;
   camera?: PermissionSetting;
+  notifications?: PermissionSetting;
 }
 
 /** Answers the page's callable requests from `services.api`, so that no emulator is needed. */
@@ -40,6 +42,7 @@ function createAppDriver(page: Page, { locale, textSize, insets, variantName }) 
   async function open({
     microphone = 'granted',
     camera = 'granted',
+    notifications = 'granted',
     ...profile
   }: OpenOptions = {}) {
     const preferences = { uiLang: locale, nativeLang: locale, textSize, ...profile.preferences };
@@ -50,7 +53,7 @@ function createAppDriver(page: Page, { locale, textSize, insets, variantName }) 
           items.forEach(([key, value]) => localStorage.setItem(key, value));
         navigator.permissions.query = async ({ name }) => ({ state: permissions[name] });
       },
-      { items: [...services.storage.items], permissions: { microphone, camera } },
+      { items: [...services.storage.items], permissions: { microphone, camera, notifications } },
     );
     const grantedPermissions = Object.entries({ microphone, camera }).filter(
       ([, setting]) => setting === 'granted',
@@ -80,7 +83,9 @@ function createAppDriver(page: Page, { locale, textSize, insets, variantName }) 
       .getByRole('button', { name: t('recording.record'), exact: true, disabled: false })
       .hover();
     await page.mouse.down();
-    await page.waitForTimeout(1500);
+    await page.getByRole('button', { name: t('recording.stop') }).waitFor();
+    await page.getByText(t('recording.starting')).waitFor({ state: 'hidden' });
+    await page.waitForTimeout(RECORDING_DURATION_MS);
   }
 
   return {

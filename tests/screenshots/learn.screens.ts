@@ -4,7 +4,6 @@ import { findMinimalPairSets } from '../../content/minimalPairs';
 import { getUnit } from '../../content/units';
 import { test } from './harness';
 
-const MICROPHONE_STARTUP_MS = 3000;
 const CHOICE_TEXTS = findMinimalPairSets('ㅓ', 'medial').flatMap(({ words }) =>
   words.map(({ text }) => text),
 );
@@ -61,9 +60,7 @@ test('completing a course day', async ({ app }) => {
   });
   await app.press('topics.basics');
   await app.press('learn.unit.resume');
-  await app.startRecording();
-  await app.page.waitForTimeout(MICROPHONE_STARTUP_MS);
-  await app.page.mouse.up();
+  await app.recordSpeech();
   await app.press('common.next');
   await app.capture('unit-complete', 3500);
   await app.press('common.done');

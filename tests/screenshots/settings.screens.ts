@@ -109,3 +109,19 @@ test('paywall and settings of a subscriber', async ({ app }) => {
   deletion.reject(new ApiError('unavailable'));
   await app.capture('settings-delete-account-failed');
 });
+
+test('paywall while the store is loading', async ({ app }) => {
+  await openGuestPaywall(app);
+  await setBillingMode(app, 'Unresponsive');
+  await signIn(app);
+  await app.press('paywall.signedIn.open');
+  await app.capture('paywall-loading');
+});
+
+test('settings with notifications denied', async ({ app }) => {
+  await app.open({ notifications: 'denied' });
+  await app.press('common.settings');
+  await app.press('settings.reminder.title', 'switch');
+  await app.page.getByText(app.t('settings.reminder.denied')).scrollIntoViewIfNeeded();
+  await app.capture('settings-notifications-denied');
+});
