@@ -5,7 +5,13 @@ import { countBy, range, withTimeout } from 'es-toolkit';
 
 import { startAzureServer } from '../support/azureServer';
 import { deleteQuotaCounters, setUpAdminApp } from './admin';
-import { callFunction, createScoreAttemptRequest, createUser, getStatus } from './client';
+import {
+  callFunction,
+  createScoreAttemptRequest,
+  createSpeakRequest,
+  createUser,
+  getStatus,
+} from './client';
 import { AZURE_KEY, LOOPBACK_PORTS, LOOPBACK_QUOTA_LIMITS } from './loopbackConfig';
 import { loopback } from './loopbackFunctions';
 
@@ -22,7 +28,7 @@ async function countStatuses(callCount, sendCall) {
   return countBy(await withTimeout(sendCalls, CALL_TIMEOUT_MS), getStatus);
 }
 
-function callThroughEmulator({ installId = randomUUID(), ...options }) {
+function callScoreAttempt({ installId = randomUUID(), ...options }) {
   return callFunction('loopback-scoreAttempt', createScoreAttemptRequest({ installId }), options);
 }
 
@@ -30,9 +36,9 @@ function callThroughEmulator({ installId = randomUUID(), ...options }) {
  * The Functions emulator needs a process for each call in progress and queues the rest. A deployed
  * instance runs its calls in one process, as this does.
  */
-function callInProcess({ forwardedFor }) {
-  return loopback.scoreAttempt
-    .run({ data: createScoreAttemptRequest(), rawRequest: { get: () => forwardedFor } })
+function callSpeakInProcess({ forwardedFor }) {
+  return loopback.speak
+    .run({ data: createSpeakRequest(), rawRequest: { get: () => forwardedFor } })
     .then(
       (result) => ({ result }),
       (error) => ({ error: error.toJSON() }),
@@ -47,7 +53,7 @@ setUpAdminApp();
 beforeAll(async () => {
   azureServer = await startAzureServer({ port: LOOPBACK_PORTS.azure, key: AZURE_KEY });
   // Starts the emulator's processes before any call has a timeout.
-  await Promise.all(range(CALL_COUNT).map((index) => callThroughEmulator(createGuest(index))));
+  await Promise.all(range(CALL_COUNT).map((index) => callScoreAttempt(createGuest(index))));
 });
 beforeEach(deleteQuotaCounters);
 afterAll(() => azureServer.close());
@@ -62,21 +68,21 @@ describe.each([
     azureServer.mode = mode;
   });
 
-  test(`from a guest and an account get ${status} only within each quota`, async () => {
+  test(`scoreAttempt answers ${status} only within each caller's quota`, async () => {
     const callers = [createGuest(0), await createUser()];
     const callCount = CALL_COUNT / callers.length;
 
     const statusCounts = await Promise.all(
-      callers.map((caller) => countStatuses(callCount, () => callThroughEmulator(caller))),
+      callers.map((caller) => countStatuses(callCount, () => callScoreAttempt(caller))),
     );
 
     const expectedCounts = { [status]: perCaller, RESOURCE_EXHAUSTED: callCount - perCaller };
     expect(statusCounts).toEqual([expectedCounts, expectedCounts]);
   });
 
-  test(`from different guests to one instance all get ${status}`, async () => {
+  test(`one instance of speak answers ${status} to as many guests`, async () => {
     const statusCounts = await countStatuses(CALL_COUNT, (index) =>
-      callInProcess(createGuest(index)),
+      callSpeakInProcess(createGuest(index)),
     );
 
     expect(statusCounts).toEqual({ [status]: CALL_COUNT });
