@@ -52,7 +52,12 @@ export function GameTile({ game, permissionPrompt, onPress }: GameTileProps): Re
       </Card>
       {/* A sibling of the card, because screen readers cannot reach a control inside another. */}
       {permissionPrompt && (
-        <Touchable role="link" onPress={permissionPrompt.onOpenSettings} style={styles.link}>
+        <Touchable
+          role="link"
+          aria-label={t('common.settings')}
+          onPress={permissionPrompt.onOpenSettings}
+          style={styles.link}
+        >
           <Text weight={600} color="primary">
             {t('common.settings')}
           </Text>

@@ -7,8 +7,31 @@ import { MINIMAL_PAIR_SETS } from '../../content/minimalPairs';
 import { createAttemptScore } from '../support/fakeServices';
 import { test } from './harness';
 
-const EFFECT_DELAY_MS = 550;
-const LONGEST_TWISTER = TONGUE_TWISTERS[6];
+const EFFECT_DELAY_MS = 250;
+const LONG_TWISTER = TONGUE_TWISTERS[6];
+
+/** Runs in the page. Replaces Chromium's test pattern with the outline of a person. */
+function installDrawnCamera() {
+  const getUserMedia = navigator.mediaDevices.getUserMedia.bind(navigator.mediaDevices);
+  const shapes = [
+    ['#B9C2CC', 'M0 0H400V800H0z'],
+    ['#C9A086', 'M165 440h70v140h-70z'],
+    ['#56688A', 'M0 800V640q20-80 150-100 50 50 100 0 130 20 150 100V800z'],
+    ['#3A2E2C', 'M88 320a112 135 0 1 1 224 0z'],
+    ['#DDB69B', 'M98 345a102 135 0 1 1 204 0a102 140 0 1 1-204 0z'],
+  ];
+  navigator.mediaDevices.getUserMedia = async (constraints) => {
+    if (!constraints.video) return getUserMedia(constraints);
+    const canvas = Object.assign(document.createElement('canvas'), { width: 400, height: 800 });
+    const context = canvas.getContext('2d');
+    const stream = canvas.captureStream();
+    for (const [color, path] of shapes) {
+      context.fillStyle = color;
+      context.fill(new Path2D(path));
+    }
+    return stream;
+  };
+}
 
 async function openGamesTab(app, options = {}) {
   const audioBase64 = readFileSync('tests/fixtures/synthetic-silence-500ms.m4a', 'base64');
@@ -68,10 +91,11 @@ test('shooter', async ({ app }) => {
   await app.capture('game-countdown', EFFECT_DELAY_MS);
   await answerWith(app, createAttemptScore);
   await answerWith(app, createAttemptScore);
+  await app.page.getByText(app.t('games.combo', { count: 2 })).waitFor();
   await app.capture('game-shooter-hit', EFFECT_DELAY_MS);
   await app.capture('game-shooter', 1500);
   await answerWith(app, createMissedScore);
-  await app.capture('game-shooter-miss', EFFECT_DELAY_MS);
+  await app.capture('game-shooter-miss');
   await app.press('games.pause.button');
   await app.capture('game-paused');
   await app.press('games.pause.leave');
@@ -82,9 +106,11 @@ test('shooter', async ({ app }) => {
 });
 
 test('AR challenge', async ({ app }) => {
+  await app.page.addInitScript(installDrawnCamera);
   await openGamesTab(app);
   await startGame(app, 'ar');
   await answerWith(app, createAttemptScore);
+  await app.page.getByText(app.t('games.praise.great')).waitFor();
   await app.capture('game-ar-burst', EFFECT_DELAY_MS);
   await app.capture('game-ar', 1500);
   await answerWith(app, createMissedScore);
@@ -134,19 +160,19 @@ test('speed round', async ({ app }) => {
 test('tongue twister', async ({ app }) => {
   await openGamesTab(app, {
     addHistory: async ({ stores }) => {
-      const run = { game: 'twister', twisterId: LONGEST_TWISTER.id, isPassed: true };
+      const run = { game: 'twister', twisterId: LONG_TWISTER.id, isPassed: true };
       await stores.progress.getState().recordGameResult({ ...run, fluency: 94, durationMs: 6400 });
       await stores.progress.getState().recordGameResult({ ...run, fluency: 78, durationMs: 8100 });
     },
   });
   await startGame(app, 'twister');
   await app.capture('game-twister-picker');
-  await app.page.getByRole('button', { name: LONGEST_TWISTER.text }).click();
+  await app.page.getByRole('button', { name: LONG_TWISTER.text }).click();
   await app.capture('game-twister', 4000);
   await answerWith(app, createMissedScore);
   await app.capture('game-twister-miss');
   await answerWith(app, createAttemptScore);
-  await app.capture('game-twister-passed', EFFECT_DELAY_MS);
+  await app.capture('game-twister-passed');
   await app.page.getByText(app.t('games.results.playAgain')).waitFor();
   await app.capture('game-twister-results');
 });

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import Svg, { Ellipse, G, Path } from 'react-native-svg';
 
-import { SCENE_COLORS } from '../gameDesigns';
+import { GAME_DESIGNS, SCENE_COLORS } from '../gameDesigns';
 import type { FieldSize } from '../motion/Playfield';
 
 const CORNER_SCALES = ['1 1', '-1 1', '1 -1', '-1 -1'];
@@ -16,7 +16,7 @@ export function FaceFrame({
 }): ReactNode {
   const radiusY = Math.min(field.height * 0.42, field.width * 0.48);
   const radiusX = radiusY * 0.76;
-  const color = isListening ? SCENE_COLORS.gold : '#E4D4FF';
+  const color = isListening ? SCENE_COLORS.gold : GAME_DESIGNS.ar.accentColor;
   const cornerPath = `M${radiusX + 14} ${radiusY - 30}v22q0 22-22 22h-22`;
   return (
     <Svg width={field.width} height={field.height}>

@@ -1,5 +1,5 @@
 import { analyzeText, decomposeSyllable } from '@ttobak/korean';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { LipShape } from '../../../components/illustrations/MouthDiagram/LipShape';
@@ -13,7 +13,7 @@ import { SCENE_COLORS } from '../gameDesigns';
 import { SceneText } from '../SceneText';
 
 /** The lip shape of each spoken vowel of `word`, to compare with the mirror above it. */
-export function LipGuide({ word }: { word: GameItem }): ReactNode {
+export const LipGuide = memo(function LipGuide({ word }: { word: GameItem }): ReactNode {
   const { t } = useTranslation();
   const lipSize = useIsCompactScreen() ? 48 : 68;
   return (
@@ -29,7 +29,7 @@ export function LipGuide({ word }: { word: GameItem }): ReactNode {
       <Meaning translations={word.translations} variant="caption" align="center" />
     </Column>
   );
-}
+});
 
 const styles = StyleSheet.create({
   panel: {

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { type DerivedValue, interpolate, useAnimatedStyle } from 'react-native-reanimated';
 
 import { getOscillation } from '../motion/getOscillation';
@@ -47,9 +47,13 @@ function RisingBubble({
 }
 
 /** Small decorative bubbles along both edges. */
-export function RisingBubbles({ field }: { field: FieldSize }): ReactNode {
+export const RisingBubbles = memo(function RisingBubbles({
+  field,
+}: {
+  field: FieldSize;
+}): ReactNode {
   const phase = useLoopPhase(RISE_PERIOD_MS);
   return BUBBLES.map((bubble) => (
     <RisingBubble key={bubble.size} {...bubble} field={field} phase={phase} />
   ));
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAnimatedStyle, useDerivedValue, withSpring } from 'react-native-reanimated';
 
@@ -25,7 +25,14 @@ interface WordBubbleProps {
 }
 
 /** Drifts in a figure of eight around its slot, and floats to the next slot when that changes. */
-export function WordBubble({ text, size, x, y, scale, isMissed }: WordBubbleProps): ReactNode {
+export const WordBubble = memo(function WordBubble({
+  text,
+  size,
+  x,
+  y,
+  scale,
+  isMissed,
+}: WordBubbleProps): ReactNode {
   const entrance = useMountProgress(DURATION_MS.count);
   const phase = useLoopPhase(DRIFT_PERIOD_MS);
   const animatedX = useDerivedValue(() => withSpring(x, SLOT_SPRING));
@@ -58,7 +65,7 @@ export function WordBubble({ text, size, x, y, scale, isMissed }: WordBubbleProp
       </Shake>
     </Sprite>
   );
-}
+});
 
 const styles = StyleSheet.create({
   word: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },

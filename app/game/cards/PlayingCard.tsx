@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useDerivedValue, withTiming } from 'react-native-reanimated';
 
@@ -32,7 +32,12 @@ interface PlayingCardProps {
   status: CardStatus;
 }
 
-export function PlayingCard({ card, index, width, status }: PlayingCardProps): ReactNode {
+export const PlayingCard = memo(function PlayingCard({
+  card,
+  index,
+  width,
+  status,
+}: PlayingCardProps): ReactNode {
   const { theme, translator } = useAppearance();
   const height = width * CARD_ASPECT_RATIO;
   const isWon = status === 'won';
@@ -90,7 +95,7 @@ export function PlayingCard({ card, index, width, status }: PlayingCardProps): R
       </Shake>
     </Animated.View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   tag: {

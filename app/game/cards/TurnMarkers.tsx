@@ -1,5 +1,5 @@
 import { range } from 'es-toolkit';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon, Row, ScaleIn } from '../../../components/ui';
@@ -24,7 +24,7 @@ function TurnMarker({ verdict }: { verdict: Verdict | undefined }): ReactNode {
 }
 
 /** One slot for each turn, which fills with a small card when that turn is won. */
-export function TurnMarkers({
+export const TurnMarkers = memo(function TurnMarkers({
   turnCount,
   verdicts,
 }: {
@@ -38,7 +38,7 @@ export function TurnMarkers({
       ))}
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { paddingTop: SPACING.sm },

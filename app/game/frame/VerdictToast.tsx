@@ -42,7 +42,7 @@ export function VerdictToast({ verdict }: { verdict: Verdict }): ReactNode {
     <ScaleIn>
       <Row style={[styles.toast, { backgroundColor: theme.colors[tone] }]}>
         <Icon name={mistake ? 'close-circle' : 'sparkles'} size={20} color="onPrimary" />
-        <Text variant="title" size={17} color="onPrimary" style={styles.message}>
+        <Text variant="title" size={16} color="onPrimary" style={styles.message}>
           {message}
         </Text>
       </Row>

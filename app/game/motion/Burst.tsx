@@ -4,13 +4,15 @@ import { StyleSheet, View } from 'react-native';
 import { interpolate, type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 
 import { RADIUS } from '../../../constants/layout';
+import { SCENE_COLORS } from '../gameDesigns';
 import { SceneText } from '../SceneText';
 import { Sprite } from './Sprite';
 import { useMountProgress } from './useMountProgress';
 
 const DURATION_MS = 1100;
 const SPARK_COUNT = 14;
-const GLYPH_SIZE = 36;
+const GLYPH_SIZE = 30;
+const PARTICLE_SIZE = 46;
 const FALL_DISTANCE = 26;
 
 interface ParticleProps {
@@ -34,7 +36,7 @@ function Particle({ progress, direction, distance, children }: ParticleProps): R
     };
   });
   return (
-    <Sprite size={GLYPH_SIZE * 1.5} style={flightStyle}>
+    <Sprite size={PARTICLE_SIZE} style={flightStyle}>
       {children}
     </Sprite>
   );
@@ -88,7 +90,9 @@ export function Burst({ x, y, radius, colors, glyphs = [], delayMs }: BurstProps
           direction={index / glyphs.length}
           distance={radius}
         >
-          <SceneText text={glyph} size={GLYPH_SIZE} />
+          <View style={[styles.circle, styles.glyph]}>
+            <SceneText text={glyph} size={GLYPH_SIZE} color={SCENE_COLORS.ink} />
+          </View>
         </Particle>
       ))}
     </View>
@@ -98,5 +102,13 @@ export function Burst({ x, y, radius, colors, glyphs = [], delayMs }: BurstProps
 const styles = StyleSheet.create({
   origin: { position: 'absolute', pointerEvents: 'none' },
   circle: { borderRadius: RADIUS.full },
+  glyph: {
+    width: PARTICLE_SIZE,
+    height: PARTICLE_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: SCENE_COLORS.paper,
+    boxShadow: '0 2px 6px #00000059',
+  },
   ring: { borderRadius: RADIUS.full, borderWidth: 4 },
 });

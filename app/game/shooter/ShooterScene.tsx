@@ -1,5 +1,5 @@
 import { range } from 'es-toolkit';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { clamp, type SharedValue, useDerivedValue } from 'react-native-reanimated';
 
@@ -25,7 +25,11 @@ interface ShooterSceneProps {
   elapsedMs: SharedValue<number>;
 }
 
-export function ShooterScene({ state, field, elapsedMs }: ShooterSceneProps): ReactNode {
+export const ShooterScene = memo(function ShooterScene({
+  state,
+  field,
+  elapsedMs,
+}: ShooterSceneProps): ReactNode {
   const { verdicts, deadlineMs } = state;
   const targetIndex = verdicts.length;
   const latestVerdict = verdicts.at(-1);
@@ -66,4 +70,4 @@ export function ShooterScene({ state, field, elapsedMs }: ShooterSceneProps): Re
       <Jet x={targetX} y={jetY} combo={getCombo(verdicts)} />
     </Shake>
   );
-}
+});
