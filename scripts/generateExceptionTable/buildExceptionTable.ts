@@ -7,6 +7,7 @@ import { labelBoundaries } from './labelBoundaries';
 import { learnPatterns, listExceptionWords } from './learnPatterns';
 import { listContractedForms } from './listContractedForms';
 import { listHomographs } from './listHomographs';
+import { listOmittedLinkingS } from './listOmittedLinkingS';
 import { isLoanword, listLoanwords, listModifiers, listNouns, listStems } from './listWords';
 import { pronounceBySpelling } from './pronounceBySpelling';
 import type { Row } from './readRows';
@@ -36,6 +37,7 @@ export function buildExceptionTable(learnerRows: Row[], largeRows: Row[]): Excep
   const contractedExamples = differenceBy(contractedForms, entries, ({ text }) => text).flatMap(
     labelBoundaries,
   );
+  const wordExamples = [...examples, ...contractedExamples, ...listOmittedLinkingS(examples)];
   const patterns = serializeRecords(learnPatterns(examples));
   const lexicon = {
     stems: serializeRecords(listStems(entries)),
@@ -43,7 +45,7 @@ export function buildExceptionTable(learnerRows: Row[], largeRows: Row[]): Excep
   };
   return {
     patterns,
-    words: serializeRecords(listExceptionWords([...examples, ...contractedExamples], patterns)),
+    words: serializeRecords(listExceptionWords(wordExamples, patterns)),
     homographs: serializeRecords(listHomographs(examples, entries, lexicon)),
     ...lexicon,
     loanwords: serializeRecords(listLoanwords(entries)),

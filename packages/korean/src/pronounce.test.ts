@@ -45,6 +45,19 @@ describe.each([
     'changes across a space',
     '못 해요>모 태요, 몇 명>면 명, 옷 한 벌>오 탄 벌, 몇 월>며 둴, 무슨 일>무슨 닐, 한국 요리>한궁 뇨리',
   ],
+  ['ㅅ that belongs to the first noun', '맛집>맏찝, 맛집을>맏찌블, 치맛자락>치마짜락'],
+  [
+    'compounds typed without their linking ㅅ',
+    '순대국>순대꾹, 공기밥>공기빱, 어제밤에>어제빠메, 바다가>바다가',
+  ],
+  [
+    '못 typed without its space',
+    '못잊어>몬니저, 널못잊어>널몬니저, 못와>모돠, 못있어>모디써, 못을>모슬, 잘못이야>잘모시야',
+  ],
+  [
+    '-ㄹ게 on a stem in ㄹ',
+    '내가 살게>내가 살께, 전화 걸게!>전화 걸께!, 살게 됐어요>살게 돼써요, 길게>길게, 덜 달게>덜 달게',
+  ],
   ['words that stay separate', '저는 라면>저는 라면, 오늘 아침>오늘 아침, 밥. 먹어>밥. 머거'],
   [
     'morphemes in unlisted words',

@@ -2,6 +2,7 @@ import type { WordBoundary } from '../boundaries/wordBoundary';
 import { MODIFIER_CODES, type ExceptionTable } from '../exceptions/exceptionTable';
 import { hasKey } from '../exceptions/sortedRecords';
 import { SILENT_INITIAL } from '../jamo';
+import { canTakeInsertedN } from '../rules/assimilation';
 import type { BoundaryKind } from '../rules/types';
 import { getModifierCode, hasModifierSuffix, isNounModifier } from './modifiers';
 import { classifyNumeral } from './numerals';
@@ -12,8 +13,10 @@ export type Lexicon = Pick<ExceptionTable, 'stems' | 'modifiers'>;
 const NASAL_FINALS = new Set('ㄴㅁㄻ');
 const CAUSATIVE_FORM = /^(?:기는|긴|길래?)요?$/;
 const LETTER_NAME = /(?:디귿|지읒|치읓|키읔|티읕|피읖|히읗)$/;
-/** Words that are often typed without the space after them: 정말좋아, 이것좀. */
-const UNSPACED_WORD = /^(?:잘|정말|제일|매일)$|[것곳옷못첫섯]$/;
+/** Words that are often typed without the space after them: 정말좋아, 이것좀, 맛집. */
+const UNSPACED_WORD = /^(?:잘|정말|제일|매일|맛)$|[것곳옷못첫섯]$/;
+/** 못, but not the nouns 잘못 and 연못. */
+const NEGATION = /(?<![잘연])못$/;
 /** What precedes 역 in 강남역, but not in words that end in 번역, 통역, 면역 or 징역. */
 const STATION_NAME = /.[^번통면징영방검]$/;
 /** Particles, endings and adverbs that the polite 요 follows: 잠깐만요, 그럼요. */
@@ -76,6 +79,14 @@ function classifyParticle({ left, right, previous, next }: WordBoundary): Bounda
   return next.initial === SILENT_INITIAL ? ['regular'] : ['compound'];
 }
 
+/** The negation 못 typed without its space before a vowel: 못와 [모돠], 못잊어 [몬니저]. */
+function classifyNegation({ left, next }: WordBoundary): BoundaryKind[] | null {
+  if (!NEGATION.test(left) || next.initial !== SILENT_INITIAL) return null;
+  return canTakeInsertedN(next) && next.character !== '있'
+    ? ['nInsertion', 'compound']
+    : ['compound'];
+}
+
 /** Compounds that are too productive for a dictionary to list: 강남역, 무슨일. */
 function classifyOpenCompound(
   { left, rightPair, next }: WordBoundary,
@@ -100,6 +111,7 @@ export function classifyInflection(
     classifyNumeral(boundary) ??
     classifyEnding(boundary, lexicon) ??
     classifyParticle(boundary) ??
+    classifyNegation(boundary) ??
     classifyOpenCompound(boundary, lexicon)
   );
 }

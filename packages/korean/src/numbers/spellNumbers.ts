@@ -5,6 +5,7 @@ const TIME = /(?<![\d:])([01]?\d|2[0-4]):([0-5]\d)(?![\d:])분?/g;
 const PHONE_NUMBER = /(?<!\d)(?:0\d{1,2}[-. ]\d{3,4}[-. ]|(?:\d{2,3}-)?\d{3,4}-)\d{4}(?![\d년원])/g;
 /** Dates that name an event, such as 6·25 and 3·1절. */
 const EVENT_DATE = /(?<!\d)\d{1,2}[·ㆍ]\d{1,2}(?!\d)/g;
+const WON_AMOUNT = /[₩￦](\d+(?:,\d{3})*)원?/g;
 const NUMBER = /(\d{1,3}(?:,\d{3})+(?!\d)|\d+)(?:\.(\d+))?(%)?/g;
 /** What can lie between a number and its counter: the end of a range (2~3개) and a space. */
 const COUNTER_PREFIX = /^(?: ?[~∼〜–,-] ?\d{1,2})? ?/;
@@ -51,6 +52,7 @@ function spellNumber(
 export function spellNumbers(text: string): string {
   if (!/\d/.test(text)) return text;
   return text
+    .replace(WON_AMOUNT, '$1원')
     .replace(DATE, spellDate)
     .replace(TIME, spellTime)
     .replace(PHONE_NUMBER, spellDigits)

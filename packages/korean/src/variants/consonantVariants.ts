@@ -1,4 +1,5 @@
 import { SILENT_INITIAL } from '../jamo';
+import type { WrittenSyllable } from '../parseSyllables';
 import type { SpokenSyllable } from '../pronounce';
 import { applyRules } from '../rules/applyRules';
 import { createJamoMap } from '../rules/consonants';
@@ -17,6 +18,19 @@ const SHARED_CLOSURES: Partial<Record<string, string>> = {
   ㅂ: 'ㅃㅍ',
   ㄷ: 'ㄲㄸㅃㅆㅉㅌㅊ',
 };
+
+/** Frequent readings of two syllables: 5 and 6 as [오륙], 밤새 [밤새] and 신라면 [신나면]. */
+function findLexicalVariant(
+  previous: WrittenSyllable,
+  next: WrittenSyllable,
+): ConsonantPair | null {
+  const characters = previous.character + next.character;
+  if (characters === '오육') return { final: '', initial: 'ㄹ' };
+  if (characters === '밤새') return { final: 'ㅁ', initial: 'ㅅ' };
+  if (previous.final === 'ㄴ' && next.token.startsWith('라면', next.indexInToken))
+    return { final: 'ㄴ', initial: 'ㄴ' };
+  return null;
+}
 
 /** 전화 [저놔], 은행 [으냉], 영화 [영와]. */
 function dropInitialH({ final, initial }: ConsonantPair): ConsonantPair | null {
@@ -51,9 +65,8 @@ export function listConsonantVariants(
   const reductions = readings.flatMap((pair) =>
     [dropInitialH, assimilatePlace, mergeClosures].flatMap((reduce) => reduce(pair) ?? []),
   );
-  // The digits 5 and 6 in sequence are usually read 오륙.
-  if (previous.written.character + next.written.character === '오육')
-    reductions.push({ final: '', initial: 'ㄹ' });
+  const lexicalVariant = findLexicalVariant(previous.written, next.written);
+  if (lexicalVariant) reductions.push(lexicalVariant);
   const readingKind = separator === 'space' ? 'native' : 'standard';
   return [
     ...readings.map(({ final, initial }): ConsonantVariant => ({
