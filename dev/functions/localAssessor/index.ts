@@ -1,5 +1,5 @@
 import { analyzeText } from '@ttobak/korean';
-import { sumBy } from 'es-toolkit';
+import { meanBy } from 'es-toolkit';
 
 import type { SpeechAssessment, SpeechAssessor } from '../../../functions/src/speech';
 import { type AssessorModel, computeLogLikelihoods, getMaxLogLikelihood } from './acousticModel';
@@ -9,18 +9,21 @@ import committedModel from './model.generated.json';
 import { spellTranscript } from './transcript';
 import { scoreWords } from './wordScores';
 
-/** The log-likelihoods under whichever acoustic model fits `samples` better. */
+/** In log-likelihood per speech frame. */
+const MIN_SYNTHETIC_MARGIN = 2;
+
+/** Uses the human model, unless the synthetic one fits `samples` clearly better. */
 function selectLogLikelihoods(model: AssessorModel, samples: Float32Array): Float32Array[] {
   const cepstra = computeCepstra(samples);
   const [human, synthetic] = [model.human, model.synthetic].map(({ states, priorCepstralMean }) =>
     computeLogLikelihoods(states, computeFeatures(cepstra, priorCepstralMean)),
   );
-  const sumSpeechFrames = (frames: Float32Array[]): number =>
-    sumBy(
+  const measureFit = (frames: Float32Array[]): number =>
+    meanBy(
       frames.filter((_, index) => cepstra[index].isSpeech),
       getMaxLogLikelihood,
     );
-  return sumSpeechFrames(human) >= sumSpeechFrames(synthetic) ? human : synthetic;
+  return measureFit(synthetic) - measureFit(human) >= MIN_SYNTHETIC_MARGIN ? synthetic : human;
 }
 
 function assessSamples(
