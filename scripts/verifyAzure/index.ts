@@ -10,7 +10,8 @@ const USAGE =
 
 async function verifyAzure(): Promise<void> {
   const { values } = parseArgs({ options: { capture: { type: 'string' } } });
-  const { AZURE_SPEECH_KEY: key, AZURE_SPEECH_REGION: region = 'koreacentral' } = process.env;
+  const key = process.env.AZURE_SPEECH_KEY;
+  const region = process.env.AZURE_SPEECH_REGION ?? 'koreacentral';
   if (!key) throw new Error(`AZURE_SPEECH_KEY is not set.\n${USAGE}`);
 
   const client = createAzureClient({ key, ...getAzureOrigins(region) });

@@ -14,7 +14,7 @@ const SYNTHESIS_BYTE_COUNT = 600;
 const PHONEME_SCORES = [96, 94, 98];
 
 /** `failing` answers 503, `throttling` 429, `hanging` never, and `disconnecting` drops the socket. */
-export type AzureMode = 'success' | 'failing' | 'throttling' | 'hanging' | 'disconnecting';
+type AzureMode = 'success' | 'failing' | 'throttling' | 'hanging' | 'disconnecting';
 type Operation = 'assessment' | 'recognition' | 'synthesis';
 /** A mode, or a literal response. A body other than a Buffer is sent as JSON. */
 type AzureReply = AzureMode | { status?: number; body?: object };
