@@ -8,7 +8,7 @@ export interface ContentItem {
   translations: Translations;
 }
 
-export type UnitKind = 'courseDay' | 'stage' | 'theme' | 'track';
+type UnitKind = 'courseDay' | 'stage' | 'theme' | 'track';
 
 export type UnitTopic =
   | 'basics'

@@ -4,7 +4,6 @@ import { z } from 'zod';
 import { getDeviceLanguage } from './language';
 
 export const TEXT_SIZES = ['small', 'medium', 'large'] as const;
-export type TextSize = (typeof TEXT_SIZES)[number];
 
 const reminderTimeSchema = z.object({
   hour: z.int().min(0).max(23),

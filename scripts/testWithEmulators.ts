@@ -2,13 +2,15 @@ import { generateKeyPairSync } from 'node:crypto';
 
 import { runWithEmulators } from './runWithEmulators';
 
+const DEFAULT_COMMAND =
+  'playwright test --config tests/e2e && jest --config tests/emulator/jest.config.js';
+
 function generateAppStoreKey(): string {
   const { privateKey } = generateKeyPairSync('ec', { namedCurve: 'P-256' });
   return privateKey.export({ type: 'pkcs8', format: 'pem' }).toString();
 }
 
-async function runEmulatorTests(jestArguments: string[]): Promise<void> {
-  const command = ['jest --config tests/emulator/jest.config.js', ...jestArguments].join(' ');
+async function runEmulatorTests(command: string): Promise<void> {
   process.exitCode = await runWithEmulators(command, {
     extraCodebases: { loopback: 'tests/emulator/loopbackFunctions.ts' },
     environment: {
@@ -19,4 +21,5 @@ async function runEmulatorTests(jestArguments: string[]): Promise<void> {
   });
 }
 
-void runEmulatorTests(process.argv.slice(2));
+// An argument replaces the default command, to run a part of the tests.
+void runEmulatorTests(process.argv[2] ?? DEFAULT_COMMAND);

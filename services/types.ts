@@ -15,7 +15,7 @@ import type {
 import type { RefObject } from 'react';
 import type { ViewInstance } from 'react-native';
 
-export type Unsubscribe = () => void;
+type Unsubscribe = () => void;
 
 export interface AuthUser {
   uid: string;
@@ -89,7 +89,7 @@ export interface Permissions {
 }
 
 /** A value that changes outside React, in the shape that `useSyncExternalStore` takes. */
-export interface Observable<Value> {
+interface Observable<Value> {
   getState: () => Value;
   subscribe: (listener: (value: Value) => void) => Unsubscribe;
 }
@@ -108,10 +108,10 @@ export interface BillingPlan {
 
 export type Purchase = VerifyPurchaseRequest;
 
-export type BillingStatus =
+type BillingStatus =
   { isAvailable: false } | { isAvailable: true; plans: BillingPlan[]; purchases: Purchase[] };
 
-export type PurchaseOutcome =
+type PurchaseOutcome =
   { status: 'purchased'; purchase: Purchase } | { status: 'pending' | 'cancelled' };
 
 /** Each method rejects when the store reports a failure. */

@@ -22,7 +22,7 @@ export function ApproximateScoreLabel({
 
   if (scoreCount === expiredScoreCount) return null;
   return (
-    <View testID="dev-overlay" style={[styles.label, { top: insets.top }]}>
+    <View testID="dev-overlay" style={[styles.label, { bottom: insets.bottom }]}>
       <Text style={styles.text}>Approximate score: local assessor</Text>
     </View>
   );

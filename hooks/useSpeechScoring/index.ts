@@ -23,7 +23,7 @@ export type ScoringResult = { score: AttemptScore; durationMs: number } | { erro
 
 export type RecordingStatus = 'idle' | 'starting' | 'recording' | 'scoring';
 
-export interface RecordingRequest {
+interface RecordingRequest {
   item: { id: string; text: string };
   isSoundLesson?: boolean;
   /** The learner has finished speaking, and the recording is going to be scored. */
