@@ -1,8 +1,8 @@
 import { type Voice, VOICES } from '@ttobak/api';
-import { range, sortBy, uniqBy } from 'es-toolkit';
-import { mersenne } from 'pure-rand/generator/mersenne';
+import { range, uniqBy } from 'es-toolkit';
 
 import type { ContentItem, MinimalPairSet } from '../content/types';
+import { shuffleItems } from './shuffle';
 
 const ROUND_COUNT = 10;
 
@@ -29,14 +29,12 @@ export interface ListeningSummary {
 export function createListeningRounds(sets: MinimalPairSet[], seed: number): ListeningRound[] {
   if (sets.length === 0) throw new RangeError('Expected sets to have at least 1 entry, received 0');
 
-  const generator = mersenne(seed);
   const candidates = sets.flatMap((set) => set.words.map((target) => ({ set, target })));
-  const entries = range(Math.ceil(ROUND_COUNT / candidates.length))
-    .flatMap(() => candidates)
-    .map((candidate) => ({ candidate, sortKey: generator.next() }));
-  return sortBy(entries, ['sortKey'])
+  const repeatCount = Math.ceil(ROUND_COUNT / candidates.length);
+  const repeatedCandidates = range(repeatCount).flatMap(() => candidates);
+  return shuffleItems(repeatedCandidates, seed)
     .slice(0, ROUND_COUNT)
-    .map(({ candidate }, index) => ({ ...candidate, voice: VOICES[index % VOICES.length] }));
+    .map((candidate, index) => ({ ...candidate, voice: VOICES[index % VOICES.length] }));
 }
 
 /** `selectedWordIds` holds the learner's answer to each of `rounds`. */

@@ -1,15 +1,13 @@
 import type { Pattern } from '@ttobak/korean';
 import { compact, sortBy, uniqBy, zip } from 'es-toolkit';
-import { mersenne } from 'pure-rand/generator/mersenne';
 
 import { FALLBACK_SENTENCES } from '../content/challengeSentences';
 import type { ContentItem } from '../content/types';
+import { shuffleItems } from './shuffle';
 
 /** The same `date` always gives the same order. */
 export function shuffleByDate<Item>(items: Item[], date: string): Item[] {
-  const generator = mersenne(Number(date.replaceAll('-', '')));
-  const entries = items.map((item) => ({ item, sortKey: generator.next() }));
-  return sortBy(entries, ['sortKey']).map(({ item }) => item);
+  return shuffleItems(items, Number(date.replaceAll('-', '')));
 }
 
 /** Returns the bundled sentences of each pattern in turn, with `recentIds` last. */

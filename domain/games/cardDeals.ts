@@ -3,7 +3,8 @@ import { range } from 'es-toolkit';
 
 import { MINIMAL_PAIR_SETS } from '../../content/minimalPairs';
 import type { MinimalPairSet } from '../../content/types';
-import { getPatternWeight, type RoundOptions, shuffleItems } from './selection';
+import { shuffleItems } from '../shuffle';
+import { getPatternWeight, type RoundOptions } from './selection';
 import type { GameItem } from './verdicts';
 
 const DEAL_COUNT = 4;

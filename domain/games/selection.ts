@@ -1,8 +1,6 @@
 import { analyzeText, type Pattern } from '@ttobak/korean';
-import { sortBy } from 'es-toolkit';
-import { uniformFloat64 } from 'pure-rand/distribution/uniformFloat64';
-import { mersenne } from 'pure-rand/generator/mersenne';
 
+import { shuffleItems } from '../shuffle';
 import type { GameItem } from './verdicts';
 
 /** By index in `weakPatterns`. */
@@ -13,20 +11,6 @@ export interface RoundOptions {
   seed: number;
   /** At most three, weakest first. */
   weakPatterns: Pattern[];
-}
-
-/** A weighted shuffle (Efraimidis-Spirakis): heavier items tend to come first. */
-export function shuffleItems<Item>(
-  items: Item[],
-  seed: number,
-  getWeight: (item: Item) => number = () => DEFAULT_WEIGHT,
-): Item[] {
-  const generator = mersenne(seed);
-  const entries = items.map((item) => ({
-    item,
-    sortKey: -Math.log(uniformFloat64(generator)) / getWeight(item),
-  }));
-  return sortBy(entries, ['sortKey']).map(({ item }) => item);
 }
 
 /** Returns the weight of the weakest pattern among `patterns`. */
