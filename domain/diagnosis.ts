@@ -1,5 +1,5 @@
 import type { Language, PhonemeScore } from '@ttobak/api';
-import { analyzeText, type Pattern, PATTERNS } from '@ttobak/korean';
+import { type Pattern, PATTERNS } from '@ttobak/korean';
 import { mean, partition, sortBy, takeRight } from 'es-toolkit';
 
 import type { Attempt } from './events';
@@ -85,15 +85,9 @@ export function listGraduatedPatterns(progress: Progress): Pattern[] {
   return PATTERNS.filter((pattern) => pattern in progress.graduationDates);
 }
 
-/** Returns the attempt's phonemes, less those of words that went wholly unread. */
-export function listSamples({ item, phonemes }: Attempt): PhonemeScore[] {
-  const spokenPhonemes = phonemes.filter(({ errorType }) => errorType !== 'omission');
-  if (spokenPhonemes.length === phonemes.length) return phonemes;
-  const wordIndexes = analyzeText(item.text).syllables.map(({ wordIndex }) => wordIndex);
-  const spokenWordIndexes = spokenPhonemes.map(({ syllableIndex }) => wordIndexes[syllableIndex]);
-  return phonemes.filter(({ syllableIndex }) =>
-    spokenWordIndexes.includes(wordIndexes[syllableIndex]),
-  );
+/** A score for a whole word, such as the 0 of an unread one, is no evidence about one sound. */
+export function listSamples({ phonemes }: Attempt): PhonemeScore[] {
+  return phonemes.filter(({ isAttributed }) => isAttributed);
 }
 
 export function addPatternSamples(progress: Progress, samples: PhonemeScore[]): Progress {

@@ -2,6 +2,7 @@ import { analyzeText } from '@ttobak/korean';
 
 import { createAttemptScore } from '../tests/support/fakeServices';
 import { createScoreWithError } from '../tests/support/scores';
+import { scoreTranscript } from '../tests/support/scoreTranscript';
 import { getAspirationVerdict, getFeedback } from './feedback';
 
 /** A score of 물 주세요 in which every phoneme of 주세요 has `changes`. */
@@ -61,6 +62,25 @@ describe('getFeedback', () => {
     expect(getFeedback(analyzeText('물 주세요'), score)).toEqual({
       kind: 'unclearWord',
       word: '주세요',
+    });
+  });
+
+  test('names the word of an unattributed error although its mean score is good', () => {
+    expect(getFeedback(analyzeText('아마'), scoreTranscript('아마', '하마'))).toEqual({
+      kind: 'unclearWord',
+      word: '아마',
+    });
+  });
+
+  test('names only the word when the server expected another sound', () => {
+    expect(getFeedback(analyzeText('2'), scoreTranscript('둘', '뚤'))).toMatchObject({
+      kind: 'unclearWord',
+    });
+  });
+
+  test('accepts a score for a reading with more syllables', () => {
+    expect(getFeedback(analyzeText('5번'), createAttemptScore('다섯 번'))).toEqual({
+      kind: 'none',
     });
   });
 

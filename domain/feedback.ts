@@ -5,6 +5,7 @@ import {
   FINALS,
   INITIALS,
   MEDIALS,
+  type Syllable,
   type TextAnalysis,
 } from '@ttobak/korean';
 import { meanBy, minBy } from 'es-toolkit';
@@ -85,6 +86,21 @@ export function getAspirationVerdict(
   return isTenseExpected ? 'tooLong' : 'tooShort';
 }
 
+/** False when the server, which can be of another version, pronounced the text differently. */
+function isExpectedPhoneme(
+  syllables: Syllable[],
+  { syllableIndex, position, jamo }: PhonemeScore,
+): boolean {
+  const phonemes = syllables.at(syllableIndex)?.phonemes ?? [];
+  return phonemes.some((phoneme) => phoneme.position === position && phoneme.jamo === jamo);
+}
+
+/** Unlike `isPhonemeWrong`, also counts an error that concerns the whole word. */
+export function isWordWrong(phonemes: PhonemeScore[]): boolean {
+  const hasError = phonemes.some(({ errorType }) => errorType !== 'none');
+  return hasError || getScoreBand(getMeanScore(phonemes)) === 'error';
+}
+
 /** In order of priority: an unread word, a wrong sound, an unclear word, then fluency. */
 export function getFeedback(
   { words, syllables }: TextAnalysis,
@@ -94,7 +110,7 @@ export function getFeedback(
     .map(({ reading }, wordIndex) => ({
       word: reading,
       phonemes: attemptScore.phonemes.filter(
-        ({ syllableIndex }) => syllables[syllableIndex].wordIndex === wordIndex,
+        ({ syllableIndex }) => syllables.at(syllableIndex)?.wordIndex === wordIndex,
       ),
     }))
     .filter(({ phonemes }) => phonemes.length > 0);
@@ -104,15 +120,18 @@ export function getFeedback(
   );
   if (unreadWord) return { kind: 'unreadWord', word: unreadWord.word };
 
-  const phoneme = minBy(attemptScore.phonemes.filter(isPhonemeWrong), ({ score }) => score);
+  const wrongPhonemes = attemptScore.phonemes.filter(
+    (phoneme) => isPhonemeWrong(phoneme) && isExpectedPhoneme(syllables, phoneme),
+  );
+  const phoneme = minBy(wrongPhonemes, ({ score }) => score);
   if (phoneme) {
     const expectedText = syllables[phoneme.syllableIndex].spoken;
     return { kind: 'sound', phoneme, expectedText, heardText: getHeardText(expectedText, phoneme) };
   }
 
-  const lowestWord = minBy(scoredWords, ({ phonemes }) => getMeanScore(phonemes));
-  if (lowestWord && getScoreBand(getMeanScore(lowestWord.phonemes)) === 'error') {
-    return { kind: 'unclearWord', word: lowestWord.word };
-  }
+  const wrongWords = scoredWords.filter(({ phonemes }) => isWordWrong(phonemes));
+  const lowestWord = minBy(wrongWords, ({ phonemes }) => getMeanScore(phonemes));
+  if (lowestWord) return { kind: 'unclearWord', word: lowestWord.word };
+
   return { kind: getScoreBand(attemptScore.fluency) === 'error' ? 'fluency' : 'none' };
 }

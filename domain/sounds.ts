@@ -23,8 +23,8 @@ export interface SoundStat {
 export type Confusion = Pick<SoundRecord, 'jamo' | 'position'> & SoundRecord['errors'][number];
 
 function countError(errors: SoundRecord['errors'], sample: PhonemeScore): SoundRecord['errors'] {
-  const { errorType, recognizedJamo, isAttributed } = sample;
-  if (!isAttributed || !CONFUSION_ERROR_TYPES.includes(errorType)) return errors;
+  const { errorType, recognizedJamo } = sample;
+  if (!CONFUSION_ERROR_TYPES.includes(errorType)) return errors;
   const [matches, otherErrors] = partition(
     errors,
     (error) => error.errorType === errorType && error.recognizedJamo === recognizedJamo,

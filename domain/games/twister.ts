@@ -2,8 +2,7 @@ import type { AttemptScore } from '@ttobak/api';
 import { analyzeText, isHangulSyllable } from '@ttobak/korean';
 import { uniq, uniqBy } from 'es-toolkit';
 
-import { getMeanScore, isPhonemeWrong } from '../feedback';
-import { GAME_PASS_SCORE } from './getGameScore';
+import { isWordWrong } from '../feedback';
 import { getCombo, type RoundSummary } from './summary';
 import { countMisses, type GameItem, getVerdict, isPassed, type Verdict } from './verdicts';
 
@@ -38,7 +37,7 @@ export function reduceTwister(state: TwisterState, run: ScoredRun): TwisterState
   return { ...state, verdicts: [...state.verdicts, verdict], latestRun: run };
 }
 
-/** Returns the words of the latest run that had a wrong sound or a failing mean score. */
+/** Returns the words of the latest run that had an error or a failing mean score. */
 export function listMissedWordIndexes({ twister, latestRun }: TwisterState): number[] {
   if (!latestRun) return [];
   const { syllables } = analyzeText(twister.text);
@@ -46,7 +45,7 @@ export function listMissedWordIndexes({ twister, latestRun }: TwisterState): num
     const phonemes = latestRun.attemptScore.phonemes.filter(
       ({ syllableIndex }) => syllables[syllableIndex].wordIndex === wordIndex,
     );
-    return phonemes.some(isPhonemeWrong) || getMeanScore(phonemes) < GAME_PASS_SCORE;
+    return isWordWrong(phonemes);
   });
 }
 
