@@ -1,6 +1,5 @@
 import { createFakeServices, TEST_USER } from '../tests/support/fakeServices';
 import {
-  failWrites,
   flushPromises,
   launchAccount,
   launchApp,
@@ -67,44 +66,6 @@ describe('sign-in', () => {
     app.services.auth.nextSignInResult = new Error('Refused');
     await expect(app.session.signInWithGoogle()).rejects.toThrow('Refused');
     expect(app.session.status).toBe('signedOut');
-  });
-
-  test("the guest's progress moves to an account without progress", async () => {
-    const app = await launchGuest();
-    await recordAttempt(app);
-    const guestProgress = app.progress;
-    await app.session.signInWithGoogle();
-    expect(app.progress).toEqual(guestProgress);
-    await app.session.signOut();
-    await app.session.continueAsGuest();
-    expect(app.progress.startDate).toBeNull();
-  });
-
-  test.each([0, 1, 2, 3, 4])(
-    'a transfer that fails after %i writes completes at the next sign-in',
-    async (successCount) => {
-      const app = await launchGuest();
-      await recordAttempt(app);
-      const guestProgress = app.progress;
-      const restoreWrites = failWrites(app.services, successCount);
-      await expect(app.session.signInWithGoogle()).rejects.toThrow('Disk full');
-      restoreWrites();
-      await app.session.signInWithGoogle();
-      expect(app.progress).toEqual(guestProgress);
-      expect(await app.progressState.loadAttempts('2027-01-04')).toHaveLength(1);
-    },
-  );
-
-  test('an account with progress and the guest keep their own', async () => {
-    const app = await launchAccount();
-    await app.session.signOut();
-    await app.session.continueAsGuest();
-    await recordAttempt(app);
-    await app.session.signInWithGoogle();
-    expect(app.progress.xp).toBe(0);
-    await app.session.signOut();
-    await app.session.continueAsGuest();
-    expect(app.progress.xp).toBe(9);
   });
 
   test('a second account sees nothing of the first', async () => {
@@ -224,6 +185,13 @@ describe('deleting the account', () => {
     expect([...app.services.storage.items.keys()]).toEqual(['ttobak/device']);
     expect(app.session.status).toBe('signedOut');
     expect(app.services.auth.currentUser).toBeNull();
+  });
+
+  test('wipes the profile although the audio cache cannot be cleared', async () => {
+    const app = await launchAccount();
+    jest.spyOn(app.services.audioCache, 'clear').mockRejectedValue(new Error('I/O error'));
+    await expect(app.session.deleteAccount()).rejects.toThrow('I/O error');
+    expect([...app.services.storage.items.keys()]).toEqual(['ttobak/device']);
   });
 
   test('deletes nothing when the server fails', async () => {

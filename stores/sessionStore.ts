@@ -6,13 +6,8 @@ import type { AuthUser, Services } from '../services/types';
 import { createStores, type Stores } from './createStores';
 import { scheduleUserDocumentDeletion } from './preferencesStore';
 import { createDeviceRecord } from './storage/deviceRecord';
-import {
-  createProfileStorage,
-  deleteProfile,
-  GUEST_PROFILE_ID,
-  hasProgress,
-  transferGuestProfile,
-} from './storage/profiles';
+import { deleteObsoleteProfile, endGuestSession } from './storage/guestTransfer';
+import { createProfileStorage, deleteProfile, GUEST_PROFILE_ID } from './storage/profiles';
 
 export interface SessionState {
   status: 'loading' | 'failed' | 'signedOut' | 'active';
@@ -57,8 +52,10 @@ export function createSessionStore(services: Services): StoreApi<SessionState> {
     async function openProfile(user: AuthUser | null): Promise<void> {
       await closeStores();
       try {
-        const { installId } = await device.read();
-        const stores = await createStores(services, getProfileId(user), installId);
+        const profileId = getProfileId(user);
+        const { installId, obsoleteProfileId } = await device.read();
+        if (obsoleteProfileId === profileId) await deleteObsoleteProfile(services);
+        const stores = await createStores(services, profileId, installId);
         set({ status: 'active', user, stores, storesKey: ids.createUuid(), installId });
       } catch (error) {
         deactivateSession('failed');
@@ -66,22 +63,12 @@ export function createSessionStore(services: Services): StoreApi<SessionState> {
       }
     }
 
-    /** Transfers an active guest's profile to `uid`, unless that account has its own progress. */
-    async function endGuestSession(uid: string): Promise<void> {
-      const { isGuestActive, transferUid } = await device.read();
-      if (!isGuestActive && transferUid !== uid) return;
-      await closeStores();
-      if (transferUid === uid || !(await hasProgress(services, uid))) {
-        await device.update({ transferUid: uid });
-        await transferGuestProfile(services, uid);
-      }
-      await device.update({ isGuestActive: false, transferUid: null });
-    }
-
-    /** If the transfer fails, the learner remains the guest and can sign in again. */
+    /** If the guest's transfer fails, the learner remains the guest and can sign in again. */
     async function openAccount(user: AuthUser): Promise<void> {
+      const { isGuestActive } = await device.read();
+      await closeStores();
       try {
-        await endGuestSession(user.uid);
+        if (isGuestActive) await endGuestSession(services, user.uid);
       } catch (error) {
         await openProfile(null);
         await auth.signOut();
@@ -90,14 +77,16 @@ export function createSessionStore(services: Services): StoreApi<SessionState> {
       await openProfile(user);
     }
 
+    /** The records go first, so that a file that cannot be deleted does not preserve them. */
     async function deleteLocalData(): Promise<void> {
       await closeStores();
+      await deleteProfile(services, getProfileId(get().user));
       await Promise.all([
+        deleteObsoleteProfile(services),
         recorder.deleteAllFiles(),
         audioCache.clear(),
         notifications.replaceReminders([]),
       ]);
-      await deleteProfile(services, getProfileId(get().user));
     }
 
     async function restoreSession(): Promise<void> {

@@ -7,8 +7,8 @@ const RECORD_NAME = 'device';
 const deviceStateSchema = z.object({
   installId: z.uuid(),
   isGuestActive: z.boolean(),
-  /** The account to which the guest's profile is being transferred. */
-  transferUid: z.string().nullable(),
+  /** The profile that holds the invalid copy of a guest transfer, and must not be opened. */
+  obsoleteProfileId: z.string().nullable(),
 });
 type DeviceState = z.infer<typeof deviceStateSchema>;
 
@@ -25,7 +25,11 @@ export function createDeviceRecord(services: StorageServices): DeviceRecord {
   async function readState(): Promise<DeviceState> {
     const storedState = await storage.read(RECORD_NAME, deviceStateSchema);
     if (storedState) return storedState;
-    const state = { installId: services.ids.createUuid(), isGuestActive: false, transferUid: null };
+    const state = {
+      installId: services.ids.createUuid(),
+      isGuestActive: false,
+      obsoleteProfileId: null,
+    };
     await storage.write(RECORD_NAME, state);
     return state;
   }

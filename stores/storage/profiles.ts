@@ -1,4 +1,5 @@
 import { LOG_PREFIX } from './eventLog';
+import { logPageSchema } from './logPageSchema';
 import {
   createRecordStorage,
   listKeys,
@@ -13,33 +14,40 @@ function getPrefix(profileId: string): string {
   return `ttobak/profiles/${encodeURIComponent(profileId)}/`;
 }
 
-function listLogKeys(services: StorageServices, profileId: string): Promise<string[]> {
-  return listKeys(services, getPrefix(profileId) + LOG_PREFIX);
-}
-
 export function createProfileStorage(services: StorageServices, profileId: string): RecordStorage {
   return createRecordStorage(services, getPrefix(profileId));
 }
 
+/** True once a profile has an attempt or a game result. Onboarding alone is not progress. */
 export async function hasProgress(services: StorageServices, profileId: string): Promise<boolean> {
-  const logKeys = await listLogKeys(services, profileId);
-  return logKeys.length > 0;
+  const storage = createProfileStorage(services, profileId);
+  const names = await storage.listNames();
+  // An unreadable page, or the backup of one, may hold progress.
+  for (const pageName of names.filter((name) => name.includes(LOG_PREFIX))) {
+    const entries = await storage.read(pageName, logPageSchema);
+    if (!entries || entries.some(({ event }) => ['attempt', 'gamePlay'].includes(event.type))) {
+      return true;
+    }
+  }
+  return false;
 }
 
 /** The log goes first, so that an interruption cannot leave a partial log to be replayed. */
 export async function deleteProfile(services: StorageServices, profileId: string): Promise<void> {
-  await services.storage.multiRemove(await listLogKeys(services, profileId));
+  await services.storage.multiRemove(await listKeys(services, getPrefix(profileId) + LOG_PREFIX));
   await services.storage.multiRemove(await listKeys(services, getPrefix(profileId)));
 }
 
-/** Deletes nothing until every key is copied, and can be repeated after an interruption. */
-export async function transferGuestProfile(services: StorageServices, uid: string): Promise<void> {
+export async function copyProfile(
+  services: StorageServices,
+  sourceProfileId: string,
+  targetProfileId: string,
+): Promise<void> {
   const { storage } = services;
-  const guestPrefix = getPrefix(GUEST_PROFILE_ID);
-  for (const key of await listKeys(services, guestPrefix)) {
-    const value = await storage.getItem(key);
-    if (value !== null)
-      await storage.setItem(getPrefix(uid) + key.slice(guestPrefix.length), value);
+  const sourcePrefix = getPrefix(sourceProfileId);
+  for (const sourceKey of await listKeys(services, sourcePrefix)) {
+    const targetKey = getPrefix(targetProfileId) + sourceKey.slice(sourcePrefix.length);
+    const value = await storage.getItem(sourceKey);
+    if (value !== null) await storage.setItem(targetKey, value);
   }
-  await deleteProfile(services, GUEST_PROFILE_ID);
 }
