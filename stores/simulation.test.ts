@@ -1,4 +1,4 @@
-import { range, sumBy } from 'es-toolkit';
+import { memoize, range, sumBy } from 'es-toolkit';
 import * as fc from 'fast-check';
 
 import { UNITS } from '../content/units';
@@ -172,9 +172,12 @@ describe('for any sequence of practice, restarts and clock changes', () => {
     return run;
   }
 
+  // The properties have the same seed, so they share their runs.
+  const runCommandsOnce = memoize(runCommands, { getCacheKey: (commands) => commands.join() });
+
   function assertProperty(checkRun) {
     const property = fc.asyncProperty(commandsArbitrary, async (commands) => {
-      await checkRun(await runCommands(commands), commands);
+      await checkRun(await runCommandsOnce(commands), commands);
     });
     return fc.assert(property, { seed: 1, numRuns: 25 });
   }
