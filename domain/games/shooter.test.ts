@@ -1,4 +1,5 @@
 import { createAttemptScore } from '../../tests/support/fakeServices';
+import { scoreTranscript } from '../../tests/support/scoreTranscript';
 import {
   createShooterState,
   getApproachMs,
@@ -24,6 +25,28 @@ test('a pass costs no life', () => {
 
 test('a wrong syllable costs a life', () => {
   expect(getShooterLifeCount(scoreTarget(INITIAL_STATE, 30))).toBe(2);
+});
+
+describe.each([
+  ['어', '아'],
+  ['으', '음'],
+  ['밥', '바'],
+])('%s that only the transcript reports as %s', (text, transcript) => {
+  const action = {
+    type: 'scored',
+    attemptScore: scoreTranscript(text, transcript),
+    elapsedMs: 7000,
+  };
+  const syllables = [{ id: text, text, translations: null }];
+  const retryState = reduceShooter({ ...INITIAL_STATE, syllables }, action);
+
+  test("restarts the plane's approach", () => {
+    expect(retryState).toMatchObject({ verdicts: [], deadlineMs: 7000 + getApproachMs(0) });
+  });
+
+  test('costs a life the second time', () => {
+    expect(getShooterLifeCount(reduceShooter(retryState, action))).toBe(2);
+  });
 });
 
 test('a plane that arrives costs a life', () => {

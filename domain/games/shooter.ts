@@ -2,7 +2,15 @@ import type { AttemptScore } from '@ttobak/api';
 
 import { GAME_SYLLABLES } from '../../content/games';
 import { type RoundOptions, shuffleByWeakness } from './selection';
-import { countMisses, createMiss, type GameItem, getVerdict, type Verdict } from './verdicts';
+import {
+  countMisses,
+  createMiss,
+  type GameItem,
+  getVerdict,
+  isMissConfirmed,
+  isPassed,
+  type Verdict,
+} from './verdicts';
 
 export const SHOOTER_LIFE_COUNT = 3;
 const PLANES_PER_WAVE = 5;
@@ -19,6 +27,8 @@ export interface ShooterState {
   deadlineMs: number;
   /** How far the previous target had come, from 0 to 1. */
   previousApproachFraction: number;
+  /** True after an unconfirmed miss, which restarts the target's approach once. */
+  isRetry: boolean;
 }
 
 type ShooterAction =
@@ -56,6 +66,7 @@ export function createShooterState(options: RoundOptions): ShooterState {
     verdicts: [],
     deadlineMs: getApproachMs(0),
     previousApproachFraction: 0,
+    isRetry: false,
   };
 }
 
@@ -66,18 +77,33 @@ function removeTarget(state: ShooterState, verdict: Verdict, elapsedMs: number):
     verdicts: [...state.verdicts, verdict],
     deadlineMs: elapsedMs + getApproachMs(targetIndex + 1),
     previousApproachFraction: 1 - (state.deadlineMs - elapsedMs) / getApproachMs(targetIndex),
+    isRetry: false,
   };
+}
+
+function scoreTarget(
+  state: ShooterState,
+  attemptScore: AttemptScore,
+  elapsedMs: number,
+): ShooterState {
+  const targetIndex = state.verdicts.length;
+  const target = getPlaneSyllable(state, targetIndex);
+  const verdict = getVerdict(target, attemptScore);
+  const isFinal = isPassed(verdict) || state.isRetry || isMissConfirmed(target, attemptScore);
+  return isFinal
+    ? removeTarget(state, verdict, elapsedMs)
+    : { ...state, deadlineMs: elapsedMs + getApproachMs(targetIndex), isRetry: true };
 }
 
 export function reduceShooter(state: ShooterState, action: ShooterAction): ShooterState {
   if (getShooterLifeCount(state) === 0) return state;
-  const target = getPlaneSyllable(state, state.verdicts.length);
   switch (action.type) {
     case 'scored':
-      return removeTarget(state, getVerdict(target, action.attemptScore), action.elapsedMs);
+      return scoreTarget(state, action.attemptScore, action.elapsedMs);
     case 'failed':
       return { ...state, deadlineMs: state.deadlineMs + action.recordingDurationMs };
     case 'timedOut': {
+      const target = getPlaneSyllable(state, state.verdicts.length);
       const verdict = createMiss(target, { kind: 'timeout', text: target.text });
       return removeTarget(state, verdict, state.deadlineMs);
     }

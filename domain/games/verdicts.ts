@@ -5,6 +5,9 @@ import type { PracticeItem } from '../events';
 import { getFeedback } from '../feedback';
 import { GAME_PASS_SCORE, getGameScore } from './getGameScore';
 
+/** What the scorer gives a sound of a lone syllable that only the transcript disputes. */
+const UNCONFIRMED_ERROR_SCORE = 60;
+
 export type GameItem = Pick<PracticeItem, 'id' | 'text' | 'translations'>;
 
 /** Why an item was missed. `text` is the syllable or word that was expected. */
@@ -31,6 +34,19 @@ export function countMisses(verdicts: Verdict[]): number {
 
 export function createMiss(item: GameItem, mistake: Mistake): Verdict {
   return { item, score: 0, mistake };
+}
+
+/**
+ * False when a miss may be the recognizer's: it often mishears a lone syllable, and no other
+ * evidence supports its transcript.
+ */
+export function isMissConfirmed({ text }: GameItem, { phonemes }: AttemptScore): boolean {
+  const hasConfirmedError = phonemes
+    .filter(({ errorType }) => errorType !== 'omission')
+    .some(
+      ({ errorType, score }) => errorType === 'substitution' || score < UNCONFIRMED_ERROR_SCORE,
+    );
+  return hasConfirmedError || text.length > 1;
 }
 
 function getMistake(text: string, attemptScore: AttemptScore): Mistake {

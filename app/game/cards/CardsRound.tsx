@@ -7,6 +7,7 @@ import { Counter } from '../frame/Counter';
 import { ListenButtons } from '../frame/ListenButtons';
 import { RoundFrame } from '../frame/RoundFrame';
 import { Scoreboard } from '../frame/Scoreboard';
+import { TimedRibbon } from '../frame/TimedRibbon';
 import { type RoundProps, useRound } from '../frame/useRound';
 import { useTimeout } from '../frame/useTimeout';
 import { getVerdictDisplayMs } from '../frame/VerdictToast';
@@ -18,7 +19,7 @@ import { useTargetAudio } from './useTargetAudio';
 export function CardsRound({ options, onFinish }: RoundProps): ReactNode {
   const { t } = useTranslation();
   const [state, dispatch] = useReducer(reduceCards, options, createCardsState);
-  const { turns, turnIndex, verdicts } = state;
+  const { turns, turnIndex, verdicts, isRetry } = state;
   const { target } = turns[turnIndex];
   const verdict = getTurnVerdict(state);
   const isOver = verdicts.length === turns.length;
@@ -43,7 +44,8 @@ export function CardsRound({ options, onFinish }: RoundProps): ReactNode {
     });
   }
 
-  const instruction = t(hasHeardTarget ? 'games.cards.prompt' : 'games.cards.listen');
+  const promptKey = isRetry ? 'gameRetry.prompt' : 'games.cards.prompt';
+  const instruction = t(hasHeardTarget ? promptKey : 'games.cards.listen');
   return (
     <RoundFrame
       round={round}
@@ -64,6 +66,7 @@ export function CardsRound({ options, onFinish }: RoundProps): ReactNode {
       <TurnMarkers turnCount={turns.length} verdicts={verdicts} />
       <CardGrid state={state} />
       <ListenButtons text={target.text} audio={audio} round={round} />
+      {isRetry && <TimedRibbon text={t('gameRetry.title')} />}
     </RoundFrame>
   );
 }

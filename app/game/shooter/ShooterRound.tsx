@@ -13,23 +13,24 @@ import { useTranslation } from '../../../hooks/useAppearance';
 import { Lives } from '../frame/Lives';
 import { RoundFrame } from '../frame/RoundFrame';
 import { Scoreboard } from '../frame/Scoreboard';
+import { TimedRibbon } from '../frame/TimedRibbon';
 import { useGameClock } from '../frame/useGameClock';
 import { type RoundProps, useRound } from '../frame/useRound';
 import { Playfield } from '../motion/Playfield';
 import { NightSky } from './NightSky';
 import { ShooterScene } from './ShooterScene';
-import { WaveRibbon } from './WaveRibbon';
 
 export function ShooterRound({ options, onFinish }: RoundProps): ReactNode {
   const { t } = useTranslation();
   const [state, dispatch] = useReducer(reduceShooter, options, createShooterState);
-  const { verdicts } = state;
+  const { verdicts, isRetry } = state;
   const lifeCount = getShooterLifeCount(state);
   const target = getPlaneSyllable(state, verdicts.length);
   const waveIndex = getWaveIndex(verdicts.length);
   const isOver = lifeCount === 0;
   const round = useRound({ isOver, summary: summarizeRound('shooter', verdicts), onFinish });
   const { recorder } = round;
+  const promptKey = isRetry ? 'gameRetry.prompt' : 'games.holdAndSay';
 
   const clock = useGameClock({
     isRunning: round.isClockRunning && recorder.status !== 'scoring',
@@ -59,7 +60,7 @@ export function ShooterRound({ options, onFinish }: RoundProps): ReactNode {
       background={<NightSky isMoving={round.phase !== 'paused'} />}
       headerCenter={<Scoreboard game="shooter" verdicts={verdicts} />}
       headerTrailing={<Lives count={lifeCount} maxCount={SHOOTER_LIFE_COUNT} />}
-      prompt={isOver ? t('games.roundOver') : t('games.holdAndSay', { text: target.text })}
+      prompt={isOver ? t('games.roundOver') : t(promptKey, { text: target.text })}
       onRecord={recordTarget}
     >
       <Playfield>
@@ -67,7 +68,10 @@ export function ShooterRound({ options, onFinish }: RoundProps): ReactNode {
           <ShooterScene state={state} field={field} elapsedMs={clock.animatedElapsedMs} />
         )}
       </Playfield>
-      {waveIndex > 0 && !isOver && <WaveRibbon key={waveIndex} waveIndex={waveIndex} />}
+      {waveIndex > 0 && !isOver && (
+        <TimedRibbon key={waveIndex} text={t('games.shooter.wave', { number: waveIndex + 1 })} />
+      )}
+      {isRetry && <TimedRibbon text={t('gameRetry.title')} />}
     </RoundFrame>
   );
 }
