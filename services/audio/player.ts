@@ -1,12 +1,17 @@
 import { once } from 'es-toolkit';
 import { createAudioPlayer, type AudioPlayer } from 'expo-audio';
+import { Platform } from 'react-native';
 
 import type { Player, Services } from '../types';
 import type { AudioSession } from './audioSession';
 
+const START_TIMEOUT_MS = 5000;
+
 export function createPlayer(audioSession: AudioSession, appState: Services['appState']): Player {
   // By default iOS deactivates the session after playback, which delays a prepared recording.
-  const getNativePlayer = once(() => createAudioPlayer(null, { keepAudioSessionActive: true }));
+  // On Android the option holds audio focus even in the background, so paused music never resumes.
+  const keepAudioSessionActive = Platform.OS === 'ios';
+  const getNativePlayer = once(() => createAudioPlayer(null, { keepAudioSessionActive }));
   let playback: AbortController | null = null;
 
   function stopPlayback(): void {
@@ -46,7 +51,15 @@ function playToEnd(player: AudioPlayer, uri: string, signal: AbortSignal): Promi
     });
     signal.addEventListener('abort', finishPlayback);
 
+    // During a phone call the system refuses or defers playback, and the player reports nothing.
+    const startTimer = setTimeout(() => {
+      if (hasStarted) return;
+      reject(new Error(`Playback of "${uri}" did not start within ${START_TIMEOUT_MS} ms`));
+      finishPlayback();
+    }, START_TIMEOUT_MS);
+
     function finishPlayback(): void {
+      clearTimeout(startTimer);
       subscription.remove();
       signal.removeEventListener('abort', finishPlayback);
       player.pause();
