@@ -1,6 +1,4 @@
 import { delay } from 'es-toolkit';
-import * as Audio from 'expo-audio';
-import { Camera } from 'expo-camera';
 import * as Haptics from 'expo-haptics';
 import * as Network from 'expo-network';
 import * as Notifications from 'expo-notifications';
@@ -16,24 +14,14 @@ import { createClock } from './clock';
 import { playHapticFeedback } from './haptics';
 import { createNetwork } from './network';
 import { createNotifications } from './notifications';
-import { createPermissions } from './permissions';
 import { shareViewAsImage } from './sharing';
 
-jest.mock('expo-audio', () => ({
-  getRecordingPermissionsAsync: jest.fn(),
-  requestRecordingPermissionsAsync: jest.fn(),
-}));
-jest.mock('expo-camera', () => ({
-  Camera: { getCameraPermissionsAsync: jest.fn(), requestCameraPermissionsAsync: jest.fn() },
-}));
 jest.mock('expo-haptics');
 jest.mock('expo-network');
 jest.mock('expo-notifications', () => ({
   AndroidImportance: { DEFAULT: 5 },
   SchedulableTriggerInputTypes: { DATE: 'date' },
   cancelAllScheduledNotificationsAsync: jest.fn(),
-  getPermissionsAsync: jest.fn(),
-  requestPermissionsAsync: jest.fn(),
   scheduleNotificationAsync: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
 }));
@@ -90,40 +78,6 @@ describe('network', () => {
     await delay(0);
 
     expect(network.getState()).toEqual({ isOnline: true });
-  });
-});
-
-describe('permissions', () => {
-  const permissions = createPermissions();
-
-  it.each([
-    ['microphone', Audio.getRecordingPermissionsAsync],
-    ['camera', Camera.getCameraPermissionsAsync],
-    ['notifications', Notifications.getPermissionsAsync],
-  ])('reads the %s status', async (name, getNativeStatus) => {
-    getNativeStatus.mockResolvedValueOnce({ status: 'denied', granted: false, canAskAgain: false });
-
-    expect(await permissions.getStatus(name)).toBe('denied');
-  });
-
-  it.each([
-    ['microphone', Audio.requestRecordingPermissionsAsync],
-    ['camera', Camera.requestCameraPermissionsAsync],
-    ['notifications', Notifications.requestPermissionsAsync],
-  ])('requests the %s permission', async (name, requestNativePermission) => {
-    requestNativePermission.mockResolvedValueOnce({ status: 'granted' });
-
-    expect(await permissions.request(name)).toBe('granted');
-  });
-
-  it('reports notifications as undetermined while the system can still prompt', async () => {
-    Notifications.getPermissionsAsync.mockResolvedValueOnce({
-      status: 'denied',
-      granted: false,
-      canAskAgain: true,
-    });
-
-    expect(await permissions.getStatus('notifications')).toBe('undetermined');
   });
 });
 

@@ -1,3 +1,4 @@
+import type { PermissionResponse } from 'expo';
 import { getRecordingPermissionsAsync, requestRecordingPermissionsAsync } from 'expo-audio';
 import { Camera } from 'expo-camera';
 import { openSettings } from 'expo-linking';
@@ -7,35 +8,48 @@ import {
 } from 'expo-notifications';
 
 import { createReminderChannel } from './notifications';
-import type { PermissionName, Permissions, PermissionStatus } from './types';
+import type { PermissionName, Permissions } from './types';
 
 export function createPermissions(): Permissions {
-  return { getStatus, request: requestPermission, openSettings };
+  const requestedNames = new Set<PermissionName>();
+
+  return {
+    // Android also reports `denied` after "Only this time" expires, and before the first prompt
+    // for notifications. Each launch may therefore prompt once, while the system allows it.
+    getStatus: async (name) => {
+      const { status, granted, canAskAgain } = await getNativePermission(name);
+      return !granted && canAskAgain && !requestedNames.has(name) ? 'undetermined' : status;
+    },
+
+    request: async (name) => {
+      requestedNames.add(name);
+      return (await requestNativePermission(name)).status;
+    },
+
+    openSettings,
+  };
 }
 
-async function getStatus(name: PermissionName): Promise<PermissionStatus> {
+function getNativePermission(name: PermissionName): Promise<PermissionResponse> {
   switch (name) {
     case 'microphone':
-      return (await getRecordingPermissionsAsync()).status;
+      return getRecordingPermissionsAsync();
     case 'camera':
-      return (await Camera.getCameraPermissionsAsync()).status;
-    case 'notifications': {
-      // Android 13 and later report `denied` before the first prompt.
-      const { status, canAskAgain, granted } = await getNotificationPermissionsAsync();
-      return !granted && canAskAgain ? 'undetermined' : status;
-    }
+      return Camera.getCameraPermissionsAsync();
+    case 'notifications':
+      return getNotificationPermissionsAsync();
   }
 }
 
-async function requestPermission(name: PermissionName): Promise<PermissionStatus> {
+async function requestNativePermission(name: PermissionName): Promise<PermissionResponse> {
   switch (name) {
     case 'microphone':
-      return (await requestRecordingPermissionsAsync()).status;
+      return requestRecordingPermissionsAsync();
     case 'camera':
-      return (await Camera.requestCameraPermissionsAsync()).status;
+      return Camera.requestCameraPermissionsAsync();
     case 'notifications':
       // Android shows the prompt only once a channel exists.
       await createReminderChannel();
-      return (await requestNotificationPermissionsAsync()).status;
+      return requestNotificationPermissionsAsync();
   }
 }
