@@ -1,6 +1,5 @@
 import { screen } from '@testing-library/react-native';
 
-import { TONGUE_TWISTERS } from '../../content/games';
 import { ApiError } from '../../services/ApiError';
 import { createFakeServices } from '../support/fakeServices';
 import {
@@ -120,10 +119,7 @@ describe.each([500, 3000])('with a scoring delay of %i ms', (delayMs) => {
   });
 
   test('a passed tongue twister ranks first', async () => {
-    await openGame('Tongue twister');
-    await press('Start');
-    await press(new RegExp(TONGUE_TWISTERS[0].text));
-    await waitForCountdown();
+    await startGame('Tongue twister');
 
     await recordSpeech(4000);
     await advanceTime(delayMs);

@@ -56,6 +56,16 @@ test('a miss shows its wrong sound briefly', async () => {
   expect(screen.queryByText(expectedMessage)).not.toBeOnTheScreen();
 });
 
+test('an unconfirmed miss asks for the syllable again', async () => {
+  setScoring(await renderGamesApp(), { phonemeScore: 60 });
+  await startGame('Jet shooter');
+
+  await recordSpeech();
+
+  expect(screen.getByText('Once more!')).toBeOnTheScreen();
+  expect(screen.getByLabelText('3 lives left')).toBeOnTheScreen();
+});
+
 test('a plane that reaches the jet costs a life, with a haptic', async () => {
   const services = await renderGamesApp();
   await startGame('Jet shooter');
@@ -186,7 +196,7 @@ test('leaving the AR challenge releases the camera', async () => {
   expect(queryCamera()).toBeNull();
 });
 
-test.each(['AR challenge', 'Jet shooter', 'Card game', 'Speed round'])(
+test.each(['AR challenge', 'Jet shooter', 'Card game', 'Speed round', 'Tongue twister'])(
   'leaving %s mid-recording leaves no timer or recording',
   async (title) => {
     const { recorder } = await renderGamesApp();
@@ -207,6 +217,7 @@ test.each([
   ['Jet shooter', 0],
   ['Card game', 0],
   ['Speed round', 4],
+  ['Tongue twister', 0],
 ])('%s renders at most %i times in 125 animation frames', async (title, maxRenderCount) => {
   const services = createFakeServices();
   const onRender = jest.fn();

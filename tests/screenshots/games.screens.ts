@@ -68,6 +68,11 @@ function createMissedScore(text: string) {
   );
 }
 
+/** The scorer's result for a lone syllable that only the transcript disputes. */
+function createUnconfirmedScore(text: string) {
+  return createAttemptScore(text, 60);
+}
+
 async function finishEarly(app) {
   await app.press('games.pause.finish');
   await app.page.getByText(app.t('games.results.playAgain')).waitFor();
@@ -94,6 +99,9 @@ test('shooter', async ({ app }) => {
   await app.page.getByText(app.t('games.combo', { count: 2 })).waitFor();
   await app.capture('game-shooter-hit', EFFECT_DELAY_MS);
   await app.capture('game-shooter', 1500);
+  await answerWith(app, createUnconfirmedScore);
+  await app.page.getByText(app.t('gameRetry.title')).waitFor();
+  await app.capture('game-shooter-retry', EFFECT_DELAY_MS);
   await answerWith(app, createMissedScore);
   await app.capture('game-shooter-miss');
   await app.press('games.pause.button');
@@ -138,6 +146,16 @@ test('card game', async ({ app }) => {
   await app.capture('game-cards', 4000);
   await answerWith(app, sayAnotherCard);
   await app.capture('game-cards-miss');
+  // Only a one-syllable card gets a second try, so longer ones are passed until one is played.
+  let isRetry = false;
+  while (!isRetry) {
+    await answerWith(app, (text) => {
+      isRetry = text.length === 1;
+      return isRetry ? createUnconfirmedScore(text) : createAttemptScore(text);
+    });
+  }
+  await app.page.getByText(app.t('gameRetry.title')).waitFor();
+  await app.capture('game-cards-retry', EFFECT_DELAY_MS);
   await answerWith(app, () => Promise.reject({ code: 'unavailable' }));
   await app.capture('game-server-error');
   await app.page.context().setOffline(true);

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { delay } from 'es-toolkit';
 
+import { TONGUE_TWISTERS } from '../../content/games';
 import { createAttemptScore } from './fakeServices';
 import type { FakeServices } from './profiles';
 import { advanceTime, press, renderApp } from './renderApp';
@@ -36,6 +37,7 @@ export async function waitForCountdown() {
 export async function startGame(title: string) {
   await openGame(title);
   await press('Start');
+  if (title === 'Tongue twister') await press(new RegExp(TONGUE_TWISTERS[0].text));
   await waitForCountdown();
 }
 
