@@ -27,6 +27,8 @@ const allAccountsLimit = defineInt('QUOTA_ALL_ACCOUNTS', {
 const appStorePrivateKey = defineSecret('APP_STORE_PRIVATE_KEY');
 const appStoreKeyId = defineString('APP_STORE_KEY_ID');
 const appStoreIssuerId = defineString('APP_STORE_ISSUER_ID');
+const appAppleId = defineInt('APP_STORE_APP_APPLE_ID');
+const appStoreRootCertificate = defineString('APP_STORE_ROOT_CERTIFICATE');
 
 function getAzureConfig(): AzureConfig {
   return { key: azureSpeechKey.value(), ...getAzureOrigins(azureSpeechRegion.value()) };
@@ -47,6 +49,8 @@ export const { scoreAttempt, speak, dailySentences, verifyPurchase, deleteAccoun
           privateKey: appStorePrivateKey.value(),
           keyId: appStoreKeyId.value(),
           issuerId: appStoreIssuerId.value(),
+          appAppleId: appAppleId.value(),
+          rootCertificateBase64: appStoreRootCertificate.value(),
         })),
         playStore: createPlayStoreVerifier({
           origin: 'https://androidpublisher.googleapis.com',

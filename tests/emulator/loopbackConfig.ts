@@ -1,3 +1,6 @@
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
 export const LOOPBACK_PORTS = {
   azure: 18091,
   appStore: 18092,
@@ -19,6 +22,9 @@ export const APP_STORE_CREDENTIALS = {
   keyId: 'test-key-id',
   issuerId: 'test-issuer-id',
 };
+
+/** A test writes its signer's root certificate here, and the functions read it on each call. */
+export const APP_STORE_ROOT_CERTIFICATE_PATH = path.join(tmpdir(), 'ttobak-app-store-root.base64');
 
 export const PLAY_STORE_ACCESS_TOKEN = 'test-access-token';
 export const AZURE_KEY = 'test-azure-key';

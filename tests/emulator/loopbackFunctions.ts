@@ -1,3 +1,5 @@
+import { readFileSync } from 'node:fs';
+
 import { initializeApp } from 'firebase-admin/app';
 import { OAuth2Client } from 'google-auth-library';
 
@@ -9,6 +11,7 @@ import { createAppStoreVerifier } from '../../functions/src/verifyPurchase/appSt
 import { createPlayStoreVerifier } from '../../functions/src/verifyPurchase/playStore';
 import {
   APP_STORE_CREDENTIALS,
+  APP_STORE_ROOT_CERTIFICATE_PATH,
   AZURE_KEY,
   LOOPBACK_PORTS,
   LOOPBACK_QUOTA_LIMITS,
@@ -34,6 +37,8 @@ export const loopback = createFunctions({
   purchaseVerifiers: {
     appStore: createAppStoreVerifier(() => ({
       ...APP_STORE_CREDENTIALS,
+      appAppleId: 1,
+      rootCertificateBase64: readFileSync(APP_STORE_ROOT_CERTIFICATE_PATH, 'utf8'),
       productionOrigin: getOrigin('appStore'),
       sandboxOrigin: getOrigin('appStoreSandbox'),
     })),

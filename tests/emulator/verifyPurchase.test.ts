@@ -1,26 +1,43 @@
 import { randomInt, randomUUID } from 'node:crypto';
+import { writeFile } from 'node:fs/promises';
 
-import { startAppStoreServer, startPlayStoreServer } from '../support/storeServers';
+import { millisecondsInDay } from 'date-fns/constants';
+import { decodeJwt } from 'jose';
+
+import { createAppStoreSigner } from '../support/appStoreSigner';
+import {
+  APP_STORE_STATUSES,
+  BUNDLE_ID,
+  startAppStoreServer,
+  startPlayStoreServer,
+} from '../support/storeServers';
 import { readDocument, setUpAdminApp } from './admin';
 import { callFunction, createUser, getStatus } from './client';
-import { APP_STORE_CREDENTIALS, LOOPBACK_PORTS, PLAY_STORE_ACCESS_TOKEN } from './loopbackConfig';
+import {
+  APP_STORE_CREDENTIALS,
+  APP_STORE_ROOT_CERTIFICATE_PATH,
+  LOOPBACK_PORTS,
+  PLAY_STORE_ACCESS_TOKEN,
+} from './loopbackConfig';
 
-const DAY_MS = 24 * 60 * 60 * 1000;
-const PAST_MS = Date.now() - DAY_MS;
-const EXPIRY_MS = Date.now() + 30 * DAY_MS;
-const LATER_EXPIRY_MS = EXPIRY_MS + 30 * DAY_MS;
+const PAST_MS = Date.now() - millisecondsInDay;
+const EXPIRY_MS = Date.now() + 30 * millisecondsInDay;
+const LATER_EXPIRY_MS = EXPIRY_MS + 30 * millisecondsInDay;
 const PLAN_ID = 'ttobak_plus_monthly';
 const ENTITLEMENT = { planId: PLAN_ID, expiresAtMs: EXPIRY_MS };
-const APP_STORE_STATUSES = { ACTIVE: 1, EXPIRED: 2, BILLING_RETRY: 3, GRACE_PERIOD: 4, REVOKED: 5 };
+
+const { rootCertificateBase64, signPayload } = createAppStoreSigner();
 
 let servers;
 let user;
 
 setUpAdminApp();
 beforeAll(async () => {
+  await writeFile(APP_STORE_ROOT_CERTIFICATE_PATH, rootCertificateBase64);
+  const startAppStore = (port) => startAppStoreServer(port, APP_STORE_CREDENTIALS, signPayload);
   servers = {
-    appStore: await startAppStoreServer(LOOPBACK_PORTS.appStore, APP_STORE_CREDENTIALS),
-    sandbox: await startAppStoreServer(LOOPBACK_PORTS.appStoreSandbox, APP_STORE_CREDENTIALS),
+    appStore: await startAppStore(LOOPBACK_PORTS.appStore),
+    sandbox: await startAppStore(LOOPBACK_PORTS.appStoreSandbox),
     playStore: await startPlayStoreServer(LOOPBACK_PORTS.playStore, PLAY_STORE_ACCESS_TOKEN),
   };
 });
@@ -30,18 +47,27 @@ beforeEach(async () => {
 });
 afterAll(() => Promise.all(Object.values(servers).map((server) => server.close())));
 
+function signTransaction(environment = 'Production') {
+  return signPayload({
+    transactionId: String(randomInt(2 ** 47)),
+    environment,
+    bundleId: BUNDLE_ID,
+  });
+}
+
 function setAppStorePurchase({
-  server = servers.appStore,
-  purchaseToken = String(randomInt(2 ** 47)),
-  originalTransactionId = purchaseToken,
+  purchaseToken = signTransaction(),
+  originalTransactionId,
   state = 'ACTIVE',
   productId = PLAN_ID,
   expiresAtMs = EXPIRY_MS,
   gracePeriodExpiresDate,
 } = {}) {
-  server.subscriptions.set(purchaseToken, {
+  const { transactionId, environment } = decodeJwt(purchaseToken);
+  const server = environment === 'Sandbox' ? servers.sandbox : servers.appStore;
+  server.subscriptions.set(transactionId, {
     status: APP_STORE_STATUSES[state],
-    originalTransactionId,
+    originalTransactionId: originalTransactionId ?? transactionId,
     productId,
     expiresDate: expiresAtMs,
     gracePeriodExpiresDate,
@@ -158,7 +184,8 @@ describe('App Store only', () => {
   test('another transaction of a bound subscription grants nothing', async () => {
     const original = setAppStorePurchase();
     await verifyPurchase(original, await createUser());
-    const renewal = setAppStorePurchase({ originalTransactionId: original.purchaseToken });
+    const { transactionId } = decodeJwt(original.purchaseToken);
+    const renewal = setAppStorePurchase({ originalTransactionId: transactionId });
 
     expect(getStatus(await verifyPurchase(renewal))).toBe('ALREADY_EXISTS');
   });
@@ -175,13 +202,17 @@ describe('App Store only', () => {
     expect(await readEntitlement()).toEqual(ENTITLEMENT);
   });
 
-  test.each([401, 404])('the sandbox is queried when production answers %i', async (httpStatus) => {
-    servers.appStore.failure = httpStatus;
+  // Production answers 401 until the app's first release.
+  test.each([401, 404])(
+    'a sandbox purchase is granted while production answers %i',
+    async (httpStatus) => {
+      servers.appStore.failure = httpStatus;
 
-    await verifyPurchase(setAppStorePurchase({ server: servers.sandbox }));
+      await verifyPurchase(setAppStorePurchase({ purchaseToken: signTransaction('Sandbox') }));
 
-    expect(await readEntitlement()).toEqual(ENTITLEMENT);
-  });
+      expect(await readEntitlement()).toEqual(ENTITLEMENT);
+    },
+  );
 });
 
 describe('Google Play only', () => {

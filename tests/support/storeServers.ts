@@ -1,10 +1,21 @@
-import { createPublicKey, generateKeyPairSync } from 'node:crypto';
+import { createPublicKey } from 'node:crypto';
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 
-import { jwtVerify, SignJWT } from 'jose';
+import { jwtVerify } from 'jose';
 
-const APPLICATION_ID = 'app.ttobak';
+import appConfig from '../../app.json';
+
+export const BUNDLE_ID = appConfig.expo.ios.bundleIdentifier;
+const PACKAGE_NAME = appConfig.expo.android.package;
+
+export const APP_STORE_STATUSES = {
+  ACTIVE: 1,
+  EXPIRED: 2,
+  BILLING_RETRY: 3,
+  GRACE_PERIOD: 4,
+  REVOKED: 5,
+};
 
 /** Set `failure` on the result to an HTTP status, or to `'hang'` to leave requests unanswered. */
 async function startJsonServer(port, getResponse) {
@@ -36,8 +47,7 @@ function getBearerToken(request) {
 function isAuthorizedByAppStore(request, { privateKey, keyId, issuerId }) {
   const options = { issuer: issuerId, audience: 'appstoreconnect-v1', maxTokenAge: '60m' };
   return jwtVerify(getBearerToken(request), createPublicKey(privateKey), options).then(
-    ({ payload, protectedHeader }) =>
-      payload.bid === APPLICATION_ID && protectedHeader.kid === keyId,
+    ({ payload, protectedHeader }) => payload.bid === BUNDLE_ID && protectedHeader.kid === keyId,
     () => false,
   );
 }
@@ -46,11 +56,8 @@ function isAuthorizedByAppStore(request, { privateKey, keyId, issuerId }) {
  * Synthetic App Store Server API: Get All Subscription Statuses. `subscriptions` maps a transaction
  * id to `{ status, originalTransactionId, productId, expiresDate, gracePeriodExpiresDate? }`.
  */
-export async function startAppStoreServer(port, credentials) {
+export async function startAppStoreServer(port, credentials, signPayload) {
   const subscriptions = new Map();
-  const { privateKey } = generateKeyPairSync('ec', { namedCurve: 'P-256' });
-  const signPayload = (payload) =>
-    new SignJWT(payload).setProtectedHeader({ alg: 'ES256' }).sign(privateKey);
 
   const server = await startJsonServer(port, async (request) => {
     if (!(await isAuthorizedByAppStore(request, credentials))) return { status: 401 };
@@ -66,11 +73,11 @@ export async function startAppStoreServer(port, credentials) {
     const lastTransaction = {
       status,
       originalTransactionId,
-      signedTransactionInfo: await signPayload({ ...transaction, bundleId: APPLICATION_ID }),
-      signedRenewalInfo: await signPayload({ originalTransactionId, gracePeriodExpiresDate }),
+      signedTransactionInfo: signPayload({ ...transaction, bundleId: BUNDLE_ID }),
+      signedRenewalInfo: signPayload({ originalTransactionId, gracePeriodExpiresDate }),
     };
     const data = [{ subscriptionGroupIdentifier: '1', lastTransactions: [lastTransaction] }];
-    return { status: 200, body: { bundleId: APPLICATION_ID, data } };
+    return { status: 200, body: { bundleId: BUNDLE_ID, data } };
   });
   return Object.assign(server, { subscriptions });
 }
@@ -81,7 +88,7 @@ export async function startAppStoreServer(port, credentials) {
  */
 export async function startPlayStoreServer(port, accessToken) {
   const subscriptions = new Map();
-  const purchasesPath = `/androidpublisher/v3/applications/${APPLICATION_ID}/purchases`;
+  const purchasesPath = `/androidpublisher/v3/applications/${PACKAGE_NAME}/purchases`;
   const routes = {
     GET: new RegExp(`^${purchasesPath}/subscriptionsv2/tokens/([^/]+)$`),
     POST: new RegExp(`^${purchasesPath}/subscriptions/\\w+/tokens/([^/]+):acknowledge$`),

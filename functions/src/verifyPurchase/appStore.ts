@@ -3,13 +3,18 @@ import { decodeJwt, importPKCS8, SignJWT } from 'jose';
 import { z } from 'zod';
 
 import {
+  type SignatureConfig,
+  type VerifiedTransaction,
+  verifySignedTransaction,
+} from './signedTransaction';
+import {
   APPLICATION_ID,
   type PurchaseVerifier,
   STORE_TIMEOUT_MS,
   type Subscription,
 } from './types';
 
-interface AppStoreConfig {
+interface AppStoreConfig extends SignatureConfig {
   productionOrigin: string;
   sandboxOrigin: string;
   /** The In-App Purchase key from App Store Connect, as PKCS #8 PEM. */
@@ -43,19 +48,19 @@ async function createBearerToken({ privateKey, keyId, issuerId }: AppStoreConfig
     .sign(await importPKCS8(privateKey, 'ES256'));
 }
 
-/** https://developer.apple.com/documentation/appstoreserverapi/get_all_subscription_statuses */
-async function fetchStatuses(config: AppStoreConfig, transactionId: string): Promise<Response> {
-  const headers = { Authorization: `Bearer ${await createBearerToken(config)}` };
-  const fetchFrom = (origin: string): Promise<Response> =>
-    fetch(`${origin}/inApps/v1/subscriptions/${transactionId}`, {
-      headers,
-      signal: AbortSignal.timeout(STORE_TIMEOUT_MS),
-    });
-
-  // App Review and TestFlight buy in the sandbox. Production answers 404 for their transactions,
-  // and 401 for every request until the app's first release.
-  const response = await fetchFrom(config.productionOrigin);
-  return [401, 404].includes(response.status) ? fetchFrom(config.sandboxOrigin) : response;
+/**
+ * Apple's `AppStoreServerAPIClient` has neither a timeout nor a configurable origin.
+ * https://developer.apple.com/documentation/appstoreserverapi/get_all_subscription_statuses
+ */
+async function fetchStatuses(
+  config: AppStoreConfig,
+  { transactionId, isSandbox }: VerifiedTransaction,
+): Promise<Response> {
+  const origin = isSandbox ? config.sandboxOrigin : config.productionOrigin;
+  return fetch(`${origin}/inApps/v1/subscriptions/${transactionId}`, {
+    headers: { Authorization: `Bearer ${await createBearerToken(config)}` },
+    signal: AbortSignal.timeout(STORE_TIMEOUT_MS),
+  });
 }
 
 /** The signed fields come from Apple over TLS, never from the caller, so they are only decoded. */
@@ -85,10 +90,12 @@ function parseSubscription(item: z.infer<typeof lastTransactionSchema>): Subscri
 
 export function createAppStoreVerifier(getConfig: () => AppStoreConfig): PurchaseVerifier {
   return {
-    async getSubscription(transactionId) {
-      if (!/^\d+$/.test(transactionId)) return null;
+    async getSubscription(signedTransaction) {
+      const config = getConfig();
+      const transaction = await verifySignedTransaction(signedTransaction, config);
+      if (!transaction) return null;
 
-      const response = await fetchStatuses(getConfig(), transactionId);
+      const response = await fetchStatuses(config, transaction);
       if ([400, 404].includes(response.status)) return null;
       if (!response.ok) throw new Error(`Unexpected HTTP status ${response.status}`);
 

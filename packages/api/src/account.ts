@@ -28,8 +28,8 @@ export type Entitlement = z.infer<typeof entitlementSchema>;
 
 export const verifyPurchaseRequestSchema = z.object({
   store: z.enum(['appStore', 'playStore']),
-  /** The App Store transaction id or the Google Play purchase token. */
-  purchaseToken: z.string().min(1).max(4096),
+  /** An App Store signed transaction, with its certificates, or a Google Play purchase token. */
+  purchaseToken: z.string().min(1).max(16_384),
 });
 export type VerifyPurchaseRequest = z.infer<typeof verifyPurchaseRequestSchema>;
 
