@@ -2,7 +2,6 @@ import { createAttemptScore } from '../tests/support/fakeServices';
 import {
   addAttempt,
   createDiagnosedProgress,
-  createItem,
   createProgress,
   repeatScore,
   START_DATE,

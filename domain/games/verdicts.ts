@@ -41,11 +41,9 @@ export function createMiss(item: GameItem, mistake: Mistake): Verdict {
  * evidence supports its transcript.
  */
 export function isMissConfirmed({ text }: GameItem, { phonemes }: AttemptScore): boolean {
-  const hasConfirmedError = phonemes
-    .filter(({ errorType }) => errorType !== 'omission')
-    .some(
-      ({ errorType, score }) => errorType === 'substitution' || score < UNCONFIRMED_ERROR_SCORE,
-    );
+  const hasConfirmedError = phonemes.some(
+    ({ errorType, score }) => errorType === 'substitution' || score < UNCONFIRMED_ERROR_SCORE,
+  );
   return hasConfirmedError || text.length > 1;
 }
 

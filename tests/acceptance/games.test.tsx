@@ -8,7 +8,6 @@ import {
   renderGamesApp,
   setScoring,
   startGame,
-  waitForCountdown,
   waitForResults,
 } from '../support/games';
 import {
