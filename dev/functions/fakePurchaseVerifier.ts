@@ -1,11 +1,11 @@
 import { type PlanId, planIdSchema } from '@ttobak/api';
+import { millisecondsInDay } from 'date-fns/constants';
 
 import type { PurchaseVerifier, Subscription } from '../../functions/src/verifyPurchase/types';
 
-const DAY_MS = 24 * 60 * 60 * 1000;
 const PLAN_DURATIONS_MS: Record<PlanId, number> = {
-  ttobak_plus_monthly: 30 * DAY_MS,
-  ttobak_plus_yearly: 365 * DAY_MS,
+  ttobak_plus_monthly: 30 * millisecondsInDay,
+  ttobak_plus_yearly: 365 * millisecondsInDay,
 };
 
 function parsePurchaseToken(purchaseToken: string): Subscription | null {

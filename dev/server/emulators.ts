@@ -21,6 +21,8 @@ export const EMULATOR_ENVIRONMENT = {
   FUNCTIONS_EMULATOR_PARALLEL: String(Math.max(2, availableParallelism())),
   // Shortens the start of each of those processes.
   NODE_COMPILE_CACHE: path.resolve('node_modules/.cache/node'),
+  // The Firestore emulator does too little work to repay the optimizing compiler's CPU time.
+  JAVA_TOOL_OPTIONS: '-XX:TieredStopAtLevel=1 -XX:+UseSerialGC',
 };
 
 export function getDevFunctionsBundle(outputDirectory: string): FunctionsBundle {

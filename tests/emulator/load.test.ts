@@ -53,7 +53,8 @@ setUpAdminApp();
 beforeAll(async () => {
   azureServer = await startAzureServer({ port: LOOPBACK_PORTS.azure, key: AZURE_KEY });
   // Starts the emulator's processes before any call has a timeout.
-  await Promise.all(range(CALL_COUNT).map((index) => callScoreAttempt(createGuest(index))));
+  const processCount = Number(process.env.FUNCTIONS_EMULATOR_PARALLEL);
+  await Promise.all(range(processCount).map((index) => callScoreAttempt(createGuest(index))));
 });
 beforeEach(deleteQuotaCounters);
 afterAll(() => azureServer.close());

@@ -8,11 +8,11 @@ export const LOOPBACK_PORTS = {
   playStore: 18094,
 };
 
-/** Low enough for a test to reach. */
+/** Low, because the emulator needs a process for each admitted call that is in progress. */
 export const LOOPBACK_QUOTA_LIMITS = {
-  perCaller: 5,
-  perPlusAccount: 8,
-  perAddress: 12,
+  perCaller: 2,
+  perPlusAccount: 4,
+  perAddress: 6,
   allGuests: 1000,
   allAccounts: 1000,
 };

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { millisecondsInDay } from 'date-fns/constants';
 import { range } from 'es-toolkit';
 import { getFirestore } from 'firebase-admin/firestore';
 
@@ -9,7 +10,6 @@ import { deleteQuotaCounters, setUpAdminApp } from './admin';
 import { callFunction, createSpeakRequest, createUser, getStatus } from './client';
 import { AZURE_KEY, LOOPBACK_PORTS, LOOPBACK_QUOTA_LIMITS } from './loopbackConfig';
 
-const DAY_MS = 24 * 60 * 60 * 1000;
 const { perCaller, perPlusAccount, perAddress } = LOOPBACK_QUOTA_LIMITS;
 
 let azureServer;
@@ -58,7 +58,7 @@ test('an account is limited across install ids', async () => {
 });
 
 test('an active entitlement raises the limit', async () => {
-  const user = await createSubscriber(Date.now() + DAY_MS);
+  const user = await createSubscriber(Date.now() + millisecondsInDay);
 
   await expectCallLimit(perPlusAccount, () => user);
 });
@@ -106,7 +106,7 @@ test('counters expire after a day, by the field of the TTL policy', async () => 
   const counters = await readCounters();
 
   const lifetimesInDays = counters.map(
-    (counter) => (counter[fieldPath].toMillis() - Date.now()) / DAY_MS,
+    (counter) => (counter[fieldPath].toMillis() - Date.now()) / millisecondsInDay,
   );
   expect(lifetimesInDays).toEqual(Array(3).fill(expect.closeTo(1)));
 });

@@ -6,6 +6,9 @@ import {
 import { userDocumentSchema } from '@ttobak/api';
 import { omit } from 'es-toolkit';
 import { setLogLevel } from 'firebase/firestore';
+import { getFirestore } from 'firebase-admin/firestore';
+
+import { setUpAdminApp } from './admin';
 
 const OWNER_UID = 'owner-uid';
 const USER = { uiLang: 'en', nativeLang: 'vi', voice: 'female', theme: 'system' };
@@ -31,6 +34,7 @@ const OPERATIONS = {
 let environment;
 let databases;
 
+setUpAdminApp();
 beforeAll(async () => {
   // The SDK logs a warning for each denied write.
   setLogLevel('silent');
@@ -41,13 +45,11 @@ beforeAll(async () => {
     signedOut: environment.unauthenticatedContext().firestore(),
   };
 });
-beforeEach(() => environment.clearFirestore());
 afterAll(() => environment.cleanup());
 
-function seedDocument(collectionName, data) {
-  return environment.withSecurityRulesDisabled((context) =>
-    context.firestore().collection(collectionName).doc(OWNER_UID).set(data),
-  );
+/** The Admin SDK bypasses the rules. */
+function getAdminDocument(collectionName) {
+  return getFirestore().collection(collectionName).doc(OWNER_UID);
 }
 
 describe.each(COLLECTIONS)('$name', ({ name, data, ownerOperations }) => {
@@ -56,7 +58,8 @@ describe.each(COLLECTIONS)('$name', ({ name, data, ownerOperations }) => {
     const assertOwnerOutcome = isOwnerAllowed ? assertSucceeds : assertFails;
 
     beforeEach(async () => {
-      if (operation !== 'create') await seedDocument(name, data);
+      if (operation === 'create') await getAdminDocument(name).delete();
+      else await getAdminDocument(name).set(data);
     });
 
     test(`is ${isOwnerAllowed ? 'allowed' : 'denied'} for the owner`, async () => {
@@ -88,6 +91,8 @@ describe('fields of users/{uid}', () => {
     ['an oversized string', { theme: 'a'.repeat(10_000) }],
   ];
 
+  beforeEach(() => getAdminDocument('users').delete());
+
   test.each(validFields)('accepts %j, like the schema', async (fields) => {
     await assertSucceeds(getOwnDocument().set({ ...USER, ...fields }));
   });
@@ -97,7 +102,7 @@ describe('fields of users/{uid}', () => {
   });
 
   test.each(invalidFields)('rejects %s on update', async (_description, fields) => {
-    await seedDocument('users', USER);
+    await getAdminDocument('users').set(USER);
 
     await assertFails(getOwnDocument().update(fields));
   });
