@@ -24,23 +24,31 @@ export function AppearanceProvider({ stores, children }: AppearanceProviderProps
     entitlement: createStore(() => ({ isPlus: false })),
   }));
   const { preferences, entitlement } = stores ?? signedOutStores;
-  const { uiLang, theme: themeName, textSize, isHapticsEnabled } = useStore(preferences);
+  const {
+    uiLang,
+    nativeLang,
+    theme: themeName,
+    textSize,
+    isHapticsEnabled,
+  } = useStore(preferences);
   const { isPlus } = useStore(entitlement);
   const systemTheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const appliedTheme = getAppliedTheme(themeName, isPlus);
   const theme = THEMES[appliedTheme === 'system' ? systemTheme : appliedTheme];
   const translator = useMemo(() => createTranslator(uiLang), [uiLang]);
+  const nativeTranslator = useMemo(() => createTranslator(nativeLang), [nativeLang]);
 
   const appearance = useMemo<Appearance>(
     () => ({
       theme,
       translator,
+      nativeTranslator,
       textScale: TEXT_SCALES[textSize],
       playHaptic: (feedback) => {
         if (isHapticsEnabled) haptics.play(feedback);
       },
     }),
-    [haptics, isHapticsEnabled, textSize, theme, translator],
+    [haptics, isHapticsEnabled, nativeTranslator, textSize, theme, translator],
   );
 
   return (

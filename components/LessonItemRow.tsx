@@ -2,13 +2,13 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { RADIUS, SPACING } from '../constants/layout';
-import { getScoreBand } from '../constants/scoreBands';
 import type { ContentItem } from '../content/types';
 import { getLatestTotal } from '../domain/scoreHistory';
 import { getBestScore } from '../domain/units';
 import { useTheme, useTranslation } from '../hooks/useAppearance';
 import { useProgress } from '../hooks/useStores';
 import { Meaning } from './Meaning';
+import { ScoreText } from './ScoreText';
 import { Card, Column, Icon, KoreanText, Text } from './ui';
 
 interface LessonItemRowProps {
@@ -42,7 +42,7 @@ export function LessonItemRow({ item, isNext = false, onPress }: LessonItemRowPr
       contentStyle={[styles.content, isNext && { borderColor: colors.primary }]}
     >
       <Column flex={1}>
-        <KoreanText text={item.text} size={18} weight={600} />
+        <KoreanText accessible={false} text={item.text} size={18} weight={600} />
         <Meaning translations={item.translations} variant="caption" color="onSurfaceVariant" />
       </Column>
       <Column align="center" style={styles.trailing}>
@@ -53,9 +53,7 @@ export function LessonItemRow({ item, isNext = false, onPress }: LessonItemRowPr
             <Text variant="caption" size={12} color="onSurfaceVariant">
               {t(bestScore === null ? 'learn.item.latest' : 'learn.item.best')}
             </Text>
-            <Text language="en" variant="title" size={18} color={getScoreBand(score)}>
-              {score}
-            </Text>
+            <ScoreText score={score} variant="title" size={18} />
           </>
         )}
       </Column>

@@ -32,7 +32,7 @@ export function SoundOverview({ jamo, position, ipa }: SoundOverviewProps): Reac
         accessibilityLabel={t('result.sheet.diagram', { jamo })}
       />
       <Column flex={1} gap="sm">
-        <Row>
+        <Row isWrapping style={{ rowGap: 0 }}>
           <Text role="heading" language="ko" variant="display" size={42}>
             {jamo}
           </Text>

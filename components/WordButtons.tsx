@@ -3,16 +3,20 @@ import type { ReactNode } from 'react';
 import { RADIUS, SPACING } from '../constants/layout';
 import type { ContentItem } from '../content/types';
 import { createStylesHook, useTranslation } from '../hooks/useAppearance';
-import { useModelAudio } from '../hooks/useModelAudio';
+import type { ModelAudio } from '../hooks/useModelAudio';
 import { Meaning } from './Meaning';
 import { SpeakerIcon } from './SpeakerIcon';
 import { Row, Text, Touchable } from './ui';
 
+interface WordButtonsProps {
+  words: ContentItem[];
+  audio: ModelAudio;
+}
+
 /** Contrasting words side by side, each played by a tap. */
-export function WordButtons({ words }: { words: ContentItem[] }): ReactNode {
+export function WordButtons({ words, audio }: WordButtonsProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const audio = useModelAudio();
   return (
     <Row isWrapping align="stretch">
       {words.map(({ id, text, translations }) => (

@@ -12,6 +12,8 @@ export interface Appearance {
   theme: Theme;
   textScale: number;
   translator: Translator;
+  /** For explanations in the learner's native language. */
+  nativeTranslator: Translator;
   playHaptic: (feedback: HapticFeedback) => void;
 }
 

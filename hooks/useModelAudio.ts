@@ -1,3 +1,4 @@
+import { useFocusEffect } from '@react-navigation/native';
 import type { Voice } from '@ttobak/api';
 import { useCallback, useEffect, useRef, useState } from 'react';
 
@@ -59,9 +60,12 @@ function useAudioLoader(): (text: string, voice: Voice) => Promise<AudioUris> {
   );
 }
 
-/** Plays the model voice. Playback stops when the component unmounts. */
+/**
+ * Plays the model voice. Call it once for a screen, so that a new request replaces a loading one.
+ * Losing focus, unmounting and backgrounding cancel the request, whether it is loading or playing.
+ */
 export function useModelAudio(): ModelAudio {
-  const { player, network } = useServices();
+  const { appState, player, network } = useServices();
   const preferredVoice = usePreferences((preferences) => preferences.voice);
   const { t } = useTranslation();
   const { showToast } = useOverlay();
@@ -108,7 +112,15 @@ export function useModelAudio(): ModelAudio {
     player.stop();
   }, [player]);
 
-  useEffect(() => stopPlayback, [stopPlayback]);
+  useFocusEffect(useCallback(() => stopPlayback, [stopPlayback]));
+
+  useEffect(
+    () =>
+      appState.subscribe(({ isActive }) => {
+        if (!isActive) stopPlayback();
+      }),
+    [appState, stopPlayback],
+  );
 
   return { playback, playText, prefetchText, stopPlayback };
 }

@@ -1,5 +1,7 @@
 import type { Language } from '@ttobak/api';
 import { parseISO } from 'date-fns/parseISO';
+import { subMinutes } from 'date-fns/subMinutes';
+import { memoize } from 'es-toolkit';
 import { I18n } from 'i18n-js';
 
 import en from './en.json';
@@ -23,14 +25,31 @@ export interface Translator {
   formatNumber: (value: number) => string;
 }
 
+const MESSAGES = { en, ja, ko, vi, 'zh-Hans': zhHans };
+
+/**
+ * Reuses formatters, which are slow to construct. A formatter keeps its time zone when the device
+ * changes to another, so each one uses UTC and receives the local time shifted to UTC.
+ */
+function createDateFormatter(language: Language): Translator['formatDate'] {
+  const getFormat = memoize(
+    (options: Intl.DateTimeFormatOptions) =>
+      new Intl.DateTimeFormat(language, { ...options, timeZone: 'UTC' }),
+    { getCacheKey: (options) => JSON.stringify(options) },
+  );
+  return (date, options) => {
+    const instant = parseISO(date);
+    return getFormat(options).format(subMinutes(instant, instant.getTimezoneOffset()));
+  };
+}
+
 export function createTranslator(language: Language): Translator {
-  const i18n = new I18n({ en, ja, ko, vi, 'zh-Hans': zhHans }, { locale: language });
+  const i18n = new I18n({ [language]: MESSAGES[language] }, { locale: language });
   const numberFormat = new Intl.NumberFormat(language);
   return {
     language,
     t: (key, values) => i18n.t(key, values),
-    formatDate: (date, options) =>
-      new Intl.DateTimeFormat(language, options).format(parseISO(date)),
+    formatDate: createDateFormatter(language),
     formatNumber: (value) => numberFormat.format(value),
   };
 }

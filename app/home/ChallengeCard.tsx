@@ -37,7 +37,11 @@ export function ChallengeCard(): ReactNode {
             {isDone ? title : `${title} · ${t('common.xpGain', { xp: CHALLENGE_BONUS_XP })}`}
           </Text>
           {session && !isDone ? (
-            <KoreanText text={session.items[session.startIndex].text} color="onPrimary" />
+            <KoreanText
+              accessible={false}
+              text={session.items[session.startIndex].text}
+              color="onPrimary"
+            />
           ) : (
             <Text variant="title" color="onPrimary">
               {t(isDone ? 'home.challenge.done' : 'home.challenge.loading')}

@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Card, Column, ProgressRing, Row, Text } from '../../components/ui';
 import type { ColorName } from '../../constants/colors';
 import { SPACING } from '../../constants/layout';
 import { getCurrentCourseDay, getUnitStatus } from '../../domain/units';
 import { countDonePlanSteps, getActivePlanStep } from '../../domain/weeklyPlan';
-import { useAppearance, useTranslation } from '../../hooks/useAppearance';
+import { useTranslation } from '../../hooks/useAppearance';
+import { useFontScale } from '../../hooks/useFontScale';
 import { useProgress } from '../../hooks/useStores';
 import { useStackNavigation } from '../navigation/routes';
 
@@ -30,7 +31,7 @@ function ShortcutCard({
   color,
   onPress,
 }: ShortcutCardProps): ReactNode {
-  const flexBasis = MIN_CARD_WIDTH * useAppearance().textScale * useWindowDimensions().fontScale;
+  const flexBasis = MIN_CARD_WIDTH * useFontScale();
   return (
     <Card onPress={onPress} style={{ flexBasis, flexGrow: 1 }} contentStyle={styles.content}>
       <ProgressRing size={46} fraction={doneCount / totalCount} color={color}>

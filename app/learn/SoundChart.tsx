@@ -1,5 +1,5 @@
 import { getIpa, PHONEME_POSITIONS, type PhonemePosition } from '@ttobak/korean';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { IpaText } from '../../components/IpaText';
@@ -34,7 +34,7 @@ function SoundCell({ jamo, position }: { jamo: string; position: PhonemePosition
 }
 
 /** Every spoken sound, in one card for each position. */
-export function SoundChart(): ReactNode {
+export const SoundChart = memo(function SoundChart(): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   return PHONEME_POSITIONS.map((position) => (
@@ -49,7 +49,7 @@ export function SoundChart(): ReactNode {
       </View>
     </Card>
   ));
-}
+});
 
 const useStyles = createStylesHook(({ colors }) => ({
   content: { gap: SPACING.sm, padding: SPACING.md },

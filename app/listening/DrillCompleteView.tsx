@@ -6,6 +6,7 @@ import { Button, Card, Row, Text } from '../../components/ui';
 import { WordButtons } from '../../components/WordButtons';
 import type { ListeningSummary } from '../../domain/listeningDrill';
 import { useTranslation } from '../../hooks/useAppearance';
+import { useModelAudio } from '../../hooks/useModelAudio';
 
 interface DrillCompleteViewProps {
   summary: ListeningSummary;
@@ -19,6 +20,7 @@ export function DrillCompleteView({
   onClose,
 }: DrillCompleteViewProps): ReactNode {
   const { t } = useTranslation();
+  const audio = useModelAudio();
   const outcome = correctCount === roundCount ? 'perfect' : 'partial';
   return (
     <CompletionScreen
@@ -58,7 +60,7 @@ export function DrillCompleteView({
             {t('listening.complete.review')}
           </Text>
           {missedSets.map(({ id, words }) => (
-            <WordButtons key={id} words={words} />
+            <WordButtons key={id} words={words} audio={audio} />
           ))}
         </Card>
       )}

@@ -35,6 +35,7 @@ export type StackRoutes = {
 
 export type ScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;
 
+/** Open a screen with `navigate`: it stacks like `push`, but only once for a double tap. */
 export function useStackNavigation(): NativeStackNavigationProp<StackRoutes> {
   return useNavigation();
 }

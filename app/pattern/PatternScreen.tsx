@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { ExerciseButtons } from '../../components/ExerciseButtons';
 import { Artwork } from '../../components/illustrations/Artwork';
-import { Button, Column, Message, Row, Screen, ScreenHeader } from '../../components/ui';
+import { Column, Message, Screen, ScreenHeader } from '../../components/ui';
 import { SPACING } from '../../constants/layout';
 import { MINIMAL_PAIR_SETS } from '../../content/minimalPairs';
 import { getPatternStat } from '../../domain/diagnosis';
@@ -23,34 +24,18 @@ export function PatternScreen({ navigation, route }: ScreenProps<'Pattern'>): Re
   const stat = getPatternStat(progress, pattern);
 
   function openPractice(): void {
-    navigation.push('Practice', { session: createPatternSession(pattern, progress, today) });
+    navigation.navigate('Practice', { session: createPatternSession(pattern, progress, today) });
   }
 
   function openListeningDrill(): void {
     const sets = MINIMAL_PAIR_SETS.filter((set) => set.pattern === pattern);
-    navigation.push('Listening', { minimalPairSetIds: sets.map(({ id }) => id) });
+    navigation.navigate('Listening', { minimalPairSetIds: sets.map(({ id }) => id) });
   }
 
   return (
     <Screen
       header={<ScreenHeader title={t(`patterns.${pattern}`)} />}
-      footer={
-        <Row gap="md" align="stretch">
-          <Button
-            variant="secondary"
-            icon="ear"
-            label={t('listening.title')}
-            onPress={openListeningDrill}
-            style={styles.button}
-          />
-          <Button
-            icon="mic"
-            label={t('learn.sound.practise')}
-            onPress={openPractice}
-            style={styles.button}
-          />
-        </Row>
-      }
+      footer={<ExerciseButtons onListen={openListeningDrill} onPractise={openPractice} />}
     >
       <PatternOverview pattern={pattern} />
       {stat.sampleCount > 0 ? (
@@ -73,6 +58,5 @@ export function PatternScreen({ navigation, route }: ScreenProps<'Pattern'>): Re
 }
 
 const styles = StyleSheet.create({
-  button: { flex: 1, paddingHorizontal: SPACING.sm },
   emptyState: { flexGrow: 1, paddingHorizontal: SPACING.lg },
 });

@@ -18,7 +18,7 @@ function WeakSoundRow({ jamo, position, meanScore }: SoundStat): ReactNode {
   return (
     <Touchable
       aria-label={t('home.diagnosis.pattern', { name, score: Math.round(meanScore) })}
-      onPress={() => navigation.push('Sound', { jamo, position })}
+      onPress={() => navigation.navigate('Sound', { jamo, position })}
       style={styles.row}
     >
       <IconTile glyph={jamo} color={band} />

@@ -21,6 +21,11 @@ export function PracticeScreen({ navigation, route }: ScreenProps<'Practice'>): 
     for (const { text } of items.slice(itemIndex, itemIndex + 2)) prefetchText(text);
   }, [itemIndex, items, prefetchText]);
 
+  function openNextItem(): void {
+    audio.stopPlayback();
+    advanceItem();
+  }
+
   function closeSession(): void {
     navigation.goBack();
   }
@@ -55,7 +60,7 @@ export function PracticeScreen({ navigation, route }: ScreenProps<'Practice'>): 
       previousTotal={outcome?.previousTotal ?? null}
       audio={audio}
       onRetry={retryItem}
-      onNext={items.length === 1 ? closeSession : advanceItem}
+      onNext={items.length === 1 ? closeSession : openNextItem}
     />
   );
 }

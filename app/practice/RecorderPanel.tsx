@@ -49,7 +49,7 @@ export function RecorderPanel({ item, onStart, onScored }: RecorderPanelProps): 
   return (
     <>
       <RecordingBlockedBanner microphone={scoring.microphone} />
-      {scoring.canRecord && result !== null && 'error' in result && (
+      {scoring.canRecord && status === 'idle' && result !== null && 'error' in result && (
         <ScoringErrorBanner error={result.error} onRetry={() => setResult(null)} />
       )}
       {status === 'recording' && (

@@ -1,13 +1,11 @@
 import type { TextAnalysis } from '@ttobak/korean';
 import { groupBy, uniq } from 'es-toolkit';
-import { type ReactNode, useMemo } from 'react';
+import type { ReactNode } from 'react';
 
 import { Column, Icon, Row, Text } from '../../components/ui';
 import { getOpaqueTint } from '../../constants/colors';
 import { RADIUS, SPACING } from '../../constants/layout';
-import { createStylesHook } from '../../hooks/useAppearance';
-import { usePreferences } from '../../hooks/useStores';
-import { createTranslator } from '../../locales/translator';
+import { createStylesHook, useAppearance } from '../../hooks/useAppearance';
 
 /** Explains each distinct sound change in one line of the learner's native language. */
 export function SoundChanges({
@@ -16,8 +14,7 @@ export function SoundChanges({
   analysis: TextAnalysis;
 }): ReactNode {
   const styles = useStyles();
-  const nativeLang = usePreferences((preferences) => preferences.nativeLang);
-  const { t } = useMemo(() => createTranslator(nativeLang), [nativeLang]);
+  const { t, language: nativeLang } = useAppearance().nativeTranslator;
   if (appliedRules.length === 0) return null;
 
   function formatChange(syllableIndexes: number[]): string {

@@ -85,7 +85,8 @@ export function StatTiles(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  tile: { flex: 1 },
+  // Yoga adds a pressable tile's minimum width to its share of the row.
+  tile: { flex: 1, minWidth: 0 },
   content: { alignItems: 'center', gap: 0, paddingHorizontal: SPACING.sm, paddingVertical: 10 },
   horizontal: { flexDirection: 'row', gap: 6 },
   icon: { height: BADGE_SIZE },

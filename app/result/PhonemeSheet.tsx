@@ -10,6 +10,7 @@ import { findMinimalPairSets } from '../../content/minimalPairs';
 import { getSoundGuide } from '../../content/sounds';
 import type { ContentItem } from '../../content/types';
 import { createStylesHook, useTheme, useTranslation } from '../../hooks/useAppearance';
+import { useModelAudio } from '../../hooks/useModelAudio';
 import { usePreferences } from '../../hooks/useStores';
 import { AspirationGauge } from './AspirationGauge';
 
@@ -34,6 +35,7 @@ export function PhonemeSheet({
   onPractise,
 }: PhonemeSheetProps): ReactNode {
   const { t } = useTranslation();
+  const audio = useModelAudio();
   const { colors } = useTheme();
   const styles = useStyles();
   const nativeLang = usePreferences((preferences) => preferences.nativeLang);
@@ -79,7 +81,7 @@ export function PhonemeSheet({
         <AspirationGauge phoneme={selectedPhoneme} voiceOnsetTimeMs={voiceOnsetTimeMs} />
       )}
       <Text language={nativeLang}>{getSoundGuide(jamo, position).advice[nativeLang].tip}</Text>
-      <WordButtons words={getContrastWords(selectedPhoneme)} />
+      <WordButtons words={getContrastWords(selectedPhoneme)} audio={audio} />
       <Button
         label={t('result.sheet.practise', { jamo })}
         onPress={() => onPractise(selectedPhoneme)}

@@ -12,7 +12,7 @@ export function usePhonemeSheet(score: AttemptScore): (phoneme: PhonemeScore) =>
 
   function openLesson({ jamo, position }: PhonemeScore): void {
     closeOverlay();
-    navigation.push('Sound', { jamo, position });
+    navigation.navigate('Sound', { jamo, position });
   }
 
   return (phoneme) =>

@@ -4,14 +4,17 @@ import { Meaning } from '../../components/Meaning';
 import { PlaybackButtons } from '../../components/PlaybackButtons';
 import { Card, Column, KoreanText } from '../../components/ui';
 import type { ContentItem } from '../../content/types';
-import { useModelAudio } from '../../hooks/useModelAudio';
+import type { ModelAudio } from '../../hooks/useModelAudio';
+
+interface ExampleCardProps {
+  example: ContentItem;
+  audio: ModelAudio;
+}
 
 export function ExampleCard({
   example: { text, translations },
-}: {
-  example: ContentItem;
-}): ReactNode {
-  const audio = useModelAudio();
+  audio,
+}: ExampleCardProps): ReactNode {
   return (
     <Card>
       <Column>

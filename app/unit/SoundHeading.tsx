@@ -16,7 +16,7 @@ export function SoundHeading({ lesson: { jamo, position } }: { lesson: SoundLess
   return (
     <Touchable
       aria-label={t('learn.unit.howToSay', { jamo })}
-      onPress={() => navigation.push('Sound', { jamo, position })}
+      onPress={() => navigation.navigate('Sound', { jamo, position })}
       style={styles.heading}
     >
       <IconTile glyph={jamo} />

@@ -27,7 +27,7 @@ export function UnitScreen({ navigation, route }: ScreenProps<'Unit'>): ReactNod
   const session = createUnitSession(unit, progress);
 
   function openPractice(startIndex: number): void {
-    navigation.push('Practice', { session: { ...session, startIndex } });
+    navigation.navigate('Practice', { session: { ...session, startIndex } });
   }
 
   function renderItem({ item, index }: ListRenderItemInfo<ContentItem>): ReactElement {

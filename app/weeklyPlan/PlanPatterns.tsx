@@ -26,7 +26,7 @@ export function PlanPatterns({ plan }: { plan: WeeklyPlan }): ReactNode {
           <Touchable
             key={pattern}
             aria-label={t(`patterns.${pattern}`)}
-            onPress={() => navigation.push('Pattern', { pattern })}
+            onPress={() => navigation.navigate('Pattern', { pattern })}
             style={styles.row}
           >
             <IconTile glyph={PATTERN_GLYPHS[pattern]} />

@@ -25,7 +25,7 @@ export function WeeklyPlanScreen({ navigation }: ScreenProps<'WeeklyPlan'>): Rea
     .join(' – ');
 
   function openPractice(step: PlanStep): void {
-    navigation.push('Practice', { session: createPlanSession(step) });
+    navigation.navigate('Practice', { session: createPlanSession(step) });
   }
 
   return (

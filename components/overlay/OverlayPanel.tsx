@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
-import Animated from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SCRIM_COLOR } from '../../constants/colors';
 import { MAX_CONTENT_WIDTH, MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../constants/layout';
 import { createStylesHook, useTranslation } from '../../hooks/useAppearance';
 import type { Overlay } from './overlayStore';
+import { SheetHandle } from './SheetHandle';
 import { useEntranceStyle } from './useEntranceStyle';
 
 export function OverlayPanel({ kind, content, onClose }: Overlay): ReactNode {
@@ -15,6 +16,9 @@ export function OverlayPanel({ kind, content, onClose }: Overlay): ReactNode {
   const insets = useSafeAreaInsets();
   const isSheet = kind === 'sheet';
   const entranceStyle = useEntranceStyle(isSheet ? 160 : SPACING.xl);
+  const dragOffset = useSharedValue(0);
+  // `entranceStyle` sets the transform.
+  const dragStyle = useAnimatedStyle(() => ({ top: dragOffset.get() }));
 
   return (
     <View
@@ -31,10 +35,10 @@ export function OverlayPanel({ kind, content, onClose }: Overlay): ReactNode {
         style={StyleSheet.absoluteFill}
       />
       <Animated.View
-        style={[styles.panel, styles[kind], entranceStyle]}
+        style={[styles.panel, styles[kind], entranceStyle, dragStyle]}
         onAccessibilityEscape={onClose}
       >
-        {isSheet && <View style={styles.handle} />}
+        {isSheet && <SheetHandle dragOffset={dragOffset} onClose={onClose} />}
         <ScrollView
           bounces={false}
           contentContainerStyle={
@@ -61,14 +65,6 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderTopRightRadius: RADIUS.card,
   },
   dialog: { maxWidth: 360, borderRadius: RADIUS.card, borderWidth: 1, borderColor: colors.outline },
-  handle: {
-    alignSelf: 'center',
-    width: 40,
-    height: 4,
-    marginVertical: 10,
-    borderRadius: RADIUS.full,
-    backgroundColor: colors.progressTrack,
-  },
-  sheetContent: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs },
+  sheetContent: { gap: SPACING.md, paddingHorizontal: SPACING.lg },
   dialogContent: { padding: 22 },
 }));

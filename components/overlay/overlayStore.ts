@@ -10,6 +10,8 @@ export interface Toast {
 
 export interface Overlay {
   kind: 'dialog' | 'sheet';
+  /** Distinguishes dialogs from each other. Sheets have none, so at most one is queued. */
+  title?: string;
   content: ReactNode;
   /** Called after any kind of dismissal. */
   onClose: () => void;
@@ -19,8 +21,10 @@ interface OverlayState {
   /** Only the first entry of each queue is on screen. */
   overlays: (Overlay & { id: number })[];
   toasts: (Toast & { id: number })[];
+  /** Closes `overlay` at once if it repeats a queued one, as after a double tap. */
   enqueueOverlay: (overlay: Overlay) => void;
   closeOverlay: () => void;
+  closeAllOverlays: () => void;
   showToast: (toast: Toast) => void;
   dismissToast: () => void;
 }
@@ -33,12 +37,23 @@ export function createOverlayStore(): OverlayStore {
   return createStore((set, get) => ({
     overlays: [],
     toasts: [],
-    enqueueOverlay: (overlay) =>
-      set({ overlays: [...get().overlays, { ...overlay, id: nextId++ }] }),
+    enqueueOverlay: (overlay) => {
+      const { overlays } = get();
+      const isQueued = overlays.some(
+        ({ kind, title }) => kind === overlay.kind && title === overlay.title,
+      );
+      if (isQueued) overlay.onClose();
+      else set({ overlays: [...overlays, { ...overlay, id: nextId++ }] });
+    },
     closeOverlay: () => {
       const { overlays } = get();
       set({ overlays: overlays.slice(1) });
       overlays.at(0)?.onClose();
+    },
+    closeAllOverlays: () => {
+      const { overlays } = get();
+      set({ overlays: [] });
+      for (const { onClose } of overlays) onClose();
     },
     showToast: (toast) => {
       const { toasts } = get();

@@ -35,6 +35,7 @@ export function useOverlay(): OverlayControls {
           }
           enqueueOverlay({
             kind: 'dialog',
+            title: options.title,
             content: (
               <DialogContent {...options} onConfirm={confirmDialog} onCancel={closeOverlay} />
             ),

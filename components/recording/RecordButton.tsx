@@ -44,6 +44,7 @@ export function RecordButton({
   const haloStyle = useAnimatedStyle(() => ({ transform: [{ scale: haloScale.get() }] }));
   const isActive = status === 'starting' || status === 'recording';
   const isBlocked = isDisabled || status === 'scoring';
+  const label = translator.t(isActive ? 'recording.stop' : 'recording.record');
   const fillColor = theme.colors[isDisabled ? 'progressTrack' : 'primary'];
 
   useEffect(() => {
@@ -71,10 +72,12 @@ export function RecordButton({
   return (
     <Pressable
       role="button"
-      aria-label={translator.t(isActive ? 'recording.stop' : 'recording.record')}
+      aria-label={label}
       aria-busy={status === 'scoring'}
-      accessibilityActions={[{ name: 'activate' }]}
+      // TalkBack's double tap is the `activate` action, and VoiceOver's is `onAccessibilityTap`.
+      accessibilityActions={[{ name: 'activate', label }]}
       onAccessibilityAction={toggleRecording}
+      onAccessibilityTap={toggleRecording}
       disabled={isBlocked}
       pressRetentionOffset={PRESS_RETENTION_OFFSET}
       onPressIn={startRecording}

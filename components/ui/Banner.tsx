@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { type ColorName, getOpaqueTint } from '../../constants/colors';
+import { type ColorName, getOpaqueTint, getTint } from '../../constants/colors';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../constants/layout';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useTheme } from '../../hooks/useAppearance';
@@ -27,9 +27,13 @@ export function Banner({
   action,
 }: BannerProps): ReactNode {
   const { colors } = useTheme();
+  const tint = {
+    backgroundColor: getOpaqueTint(colors, color),
+    borderColor: getTint(colors[color]),
+  };
   useAnnouncement(message);
   return (
-    <Row gap="md" style={[styles.banner, { backgroundColor: getOpaqueTint(colors, color) }]}>
+    <Row gap="md" style={[styles.banner, tint]}>
       <Icon name={icon} size={20} color={color} />
       <Column flex={1} style={styles.text}>
         <Text weight={600}>{message}</Text>
@@ -47,8 +51,13 @@ export function Banner({
 }
 
 const styles = StyleSheet.create({
-  banner: { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: SPACING.lg, borderRadius: RADIUS.row },
-  text: { paddingVertical: 10 },
+  banner: {
+    minHeight: MIN_TOUCH_SIZE,
+    paddingHorizontal: SPACING.lg,
+    borderRadius: RADIUS.row,
+    borderWidth: 1,
+  },
+  text: { paddingVertical: 9 },
   action: { alignItems: 'center', justifyContent: 'center' },
   actionLabel: { textDecorationLine: 'underline' },
 });

@@ -12,19 +12,22 @@ interface KoreanTextProps extends Pick<
 > {
   text: string;
   align?: 'left' | 'center';
+  /** False inside a control, where TalkBack would focus the text apart from the control. */
+  accessible?: boolean;
 }
 
 /** Lays out each word separately, because Android would otherwise break lines inside a word. */
 export function KoreanText({
   text,
   align = 'left',
+  accessible = true,
   variant = 'title',
   size = TEXT_VARIANTS[variant].size,
   ...textProps
 }: KoreanTextProps): ReactNode {
   return (
     <View
-      accessible
+      accessible={accessible}
       aria-label={text}
       accessibilityLanguage="ko"
       style={[

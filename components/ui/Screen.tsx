@@ -36,6 +36,7 @@ export function Screen({
         {isScrollable ? (
           <ScrollView
             automaticallyAdjustKeyboardInsets
+            keyboardDismissMode="on-drag"
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.scrollContent, contentStyle]}
           >

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg from 'react-native-svg';
 
@@ -49,7 +49,7 @@ interface ArtworkProps {
 }
 
 /** A decorative square scene with the magpie mascot, hidden from screen readers. */
-export function Artwork({ name, size }: ArtworkProps): ReactElement {
+export const Artwork = memo(function Artwork({ name, size }: ArtworkProps): ReactElement {
   const Scene = SCENES[name];
   return (
     <View aria-hidden style={{ width: size, height: size }}>
@@ -59,4 +59,4 @@ export function Artwork({ name, size }: ArtworkProps): ReactElement {
       </Svg>
     </View>
   );
-}
+});

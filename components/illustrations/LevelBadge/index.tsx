@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg from 'react-native-svg';
 
@@ -21,7 +21,7 @@ interface LevelBadgeProps {
 }
 
 /** A decorative hexagonal gem, hidden from screen readers. */
-export function LevelBadge({
+export const LevelBadge = memo(function LevelBadge({
   level,
   size,
   isLocked = false,
@@ -41,4 +41,4 @@ export function LevelBadge({
       </Svg>
     </View>
   );
-}
+});

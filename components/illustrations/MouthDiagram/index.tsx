@@ -1,5 +1,5 @@
 import type { PhonemePosition } from '@ttobak/korean';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 
@@ -23,7 +23,7 @@ interface MouthDiagramProps {
 }
 
 /** A side section of the mouth making one sound, on its own dark square panel. */
-export function MouthDiagram({
+export const MouthDiagram = memo(function MouthDiagram({
   jamo,
   position,
   size,
@@ -53,7 +53,7 @@ export function MouthDiagram({
       </Svg>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   panel: { backgroundColor: PALETTE.panel, overflow: 'hidden' },
