@@ -12,9 +12,7 @@ import {
 } from '../../tests/support/renderApp';
 
 async function openSignedInSettings() {
-  const services = await renderApp();
-  await press('Settings');
-  await press('Continue with Google');
+  const services = await renderApp({ isSignedIn: true });
   await press('Settings');
   return services;
 }

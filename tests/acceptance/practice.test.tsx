@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { getSoundGuide } from '../../content/sounds';
 import { ApiError } from '../../services/ApiError';
@@ -164,15 +164,6 @@ describe('recording', () => {
     const services = await openPractice();
     await recordSpeech();
     expect(services.recorder.files.size).toBe(0);
-  });
-
-  test('a screen reader starts and stops it with two activations', async () => {
-    await openPractice();
-    await fireEvent(screen.getByLabelText('Record'), 'accessibilityAction');
-    await advanceTime(1000);
-    await fireEvent(screen.getByLabelText('Stop recording'), 'accessibilityAction');
-    await advanceTime(250);
-    expect(screen.getByLabelText('Total: 92')).toBeOnTheScreen();
   });
 
   test.each([

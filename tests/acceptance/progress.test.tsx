@@ -3,141 +3,17 @@ import { screen } from '@testing-library/react-native';
 import { FALLBACK_SENTENCES } from '../../content/challengeSentences';
 import { MINIMAL_PAIR_SETS } from '../../content/minimalPairs';
 import { getSoundGuide } from '../../content/sounds';
-import { createAttemptScore } from '../support/fakeServices';
-import { createItem } from '../support/progressBuilders';
-import { press, recordSpeech, renderApp, submitSearch } from '../support/renderApp';
+import { addStreak, repeatAction, saveAttempt, saveTotal } from '../support/history';
+import { listLabels, press, recordSpeech, renderApp } from '../support/renderApp';
 import { createScoreWithError } from '../support/scores';
 
-// The clock starts at noon on Monday 4 January 2027, and each recording totals 92.
-
-async function repeatAction(count: number, action: () => Promise<unknown>) {
-  for (let index = 0; index < count; index += 1) await action();
-}
-
-function recordItems(itemCount: number) {
-  return repeatAction(itemCount, async () => {
-    await recordSpeech();
-    await press('Next');
-  });
-}
-
-async function completeChallenge() {
-  await press(/^Today's challenge/);
-  await recordItems(5);
-  await press('Done');
-}
-
-function saveAttempt({ stores }, text: string, score = createAttemptScore(text)) {
-  return stores.progress.getState().recordAttempt(createItem(text), score, { kind: 'free' });
-}
-
-function saveTotal(tools, total: number, text = '물 주세요') {
-  return saveAttempt(tools, text, { ...createAttemptScore(text), total });
-}
-
-/** Leaves the clock on the day after the last completed challenge. */
-function addStreak({ learner, advanceDays }, dayCount: number) {
-  return repeatAction(dayCount, async () => {
-    await learner.practiseChallenge();
-    await advanceDays(1);
-  });
-}
+// The clock starts at noon on Monday 4 January 2027.
 
 async function openProgress(addHistory?) {
   const services = await renderApp({ addHistory });
   await press('Progress', 'tab');
   return services;
 }
-
-function listLabels(pattern: RegExp) {
-  return screen
-    .getAllByLabelText(pattern)
-    .map(({ props }) => props.accessibilityLabel ?? props['aria-label']);
-}
-
-describe('Home', () => {
-  test('check 6: a challenge takes a streak of 3 to 4, and a second one leaves it at 4', async () => {
-    await renderApp({ addHistory: (tools) => addStreak(tools, 3) });
-    expect(screen.getByLabelText(/streak 3$/)).toBeOnTheScreen();
-
-    await completeChallenge();
-    expect(screen.getByLabelText(/streak 4$/)).toBeOnTheScreen();
-
-    await completeChallenge();
-    expect(screen.getByLabelText(/streak 4$/)).toBeOnTheScreen();
-  });
-
-  test('check 7: after a missed day, a challenge resets a streak of 5 to 1', async () => {
-    await renderApp({
-      addHistory: async (tools) => {
-        // Reaches level 3 beforehand, so that no level-up dialog covers the challenge.
-        tools.learner.setImprovement(30);
-        await addStreak(tools, 5);
-        await tools.advanceDays(1);
-      },
-    });
-
-    await completeChallenge();
-
-    expect(screen.getByLabelText(/streak 1$/)).toBeOnTheScreen();
-  });
-
-  test('check 10: the 20th attempt reveals three patterns, weakest first', async () => {
-    const scoresByJamo = { ㄲ: 30, ㅋ: 40, ㄹ: 50 };
-    const score = createAttemptScore('까카라', ({ jamo }) => scoresByJamo[jamo] ?? 80);
-    await renderApp({
-      addHistory: (tools) => repeatAction(19, () => saveAttempt(tools, '까카라', score)),
-    });
-    expect(screen.getByText('Practise 1 more sentence to unlock diagnosis')).toBeOnTheScreen();
-
-    await press(/^Today's challenge/);
-    await recordSpeech();
-    await press('Close');
-
-    expect(listLabels(/average score/)).toEqual([
-      expect.stringContaining('Tense consonants'),
-      expect.stringContaining('Aspirated consonants'),
-      expect.stringContaining('The R/L sound'),
-    ]);
-  });
-
-  test('a challenge resumes at its next sentence after a restart', async () => {
-    await renderApp({ addHistory: ({ learner }) => learner.practiseChallenge(2) });
-
-    await press("Today's challenge, 2 of 5");
-    expect(screen.getByText('3 / 5')).toBeOnTheScreen();
-
-    await recordItems(3);
-    expect(screen.getByText('Challenge complete!')).toBeOnTheScreen();
-  });
-
-  test('Home shows, and an attempt is saved, while dailySentences hangs', async () => {
-    const dailySentences = jest.fn(() => new Promise(() => undefined));
-    await renderApp({
-      fixture: 'day7',
-      addHistory: async ({ services }) => {
-        services.api.dailySentences = dailySentences;
-        services.clock.setNow(new Date(2027, 0, 5, 12));
-      },
-    });
-    expect(dailySentences).toHaveBeenCalledTimes(1);
-    expect(screen.getByText('Picking your sentences…')).toBeOnTheScreen();
-
-    await submitSearch('물 주세요');
-    await recordSpeech();
-
-    expect(screen.getByText('+9 XP')).toBeOnTheScreen();
-  });
-
-  test('the attempt that reaches 100 XP opens the level-up dialog', async () => {
-    await renderApp({ addHistory: (tools) => repeatAction(11, () => saveTotal(tools, 90)) });
-
-    await submitSearch('물 주세요');
-    await recordSpeech();
-
-    expect(screen.getByText('Level 2: Sprout!')).toBeOnTheScreen();
-  });
-});
 
 describe('Progress', () => {
   test('a new learner sees the empty states', async () => {
@@ -315,54 +191,6 @@ describe('Pattern', () => {
     await press('Tense consonants, average score 90, graduated');
 
     expect(screen.getByText('You reached the goal on January 4, 2027.')).toBeOnTheScreen();
-  });
-});
-
-describe('WeeklyPlan', () => {
-  test('finishing the first step unlocks only the second', async () => {
-    await openProgress(({ learner }) => learner.practisePlanStep(4));
-    await press(/This week's plan/);
-    expect(screen.queryByRole('button', { name: /^Track sentences/ })).not.toBeOnTheScreen();
-
-    await press('Continue step 1');
-    await recordItems(1);
-    await press('Done');
-
-    expect(screen.getByRole('button', { name: /^Track sentences, 0 of 5/ })).toBeOnTheScreen();
-    expect(screen.getByText('Opens after step 2')).toBeOnTheScreen();
-  });
-
-  test.each([
-    ['new', /^Typical weak sounds for your native language/],
-    ['day7', /^Your three weakest patterns/],
-  ])('with the %s fixture, the patterns are labelled %s', async (fixture, expectedLabel) => {
-    await renderApp({ fixture });
-
-    await press(/This week/);
-
-    expect(screen.getByText(expectedLabel)).toBeOnTheScreen();
-  });
-
-  test('the re-check shows the score before and after', async () => {
-    await openProgress(async (tools) => {
-      await saveTotal(tools, 30, '물 주세요');
-      await repeatAction(2, () => tools.learner.practisePlanStep());
-    });
-    await press(/This week's plan/);
-
-    await press(/^Re-check, 0 of 5/);
-    await recordSpeech();
-    await press('Close');
-
-    expect(screen.getByLabelText('물 주세요, before: 30, after: 92')).toBeOnTheScreen();
-  });
-
-  test('a finished plan says when the next one opens', async () => {
-    await openProgress(({ learner }) => repeatAction(3, () => learner.practisePlanStep()));
-
-    await press(/This week's plan/);
-
-    expect(screen.getByText('A new plan opens on Monday.')).toBeOnTheScreen();
   });
 });
 

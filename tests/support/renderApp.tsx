@@ -1,8 +1,19 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
 import { App } from '../../app/App';
-import { createFakeServices } from './fakeServices';
+import { createFakeServices, TEST_USER } from './fakeServices';
 import { type FakeServices, prepareProfile, type ProfileOptions } from './profiles';
+
+interface RenderOptions extends ProfileOptions {
+  services?: FakeServices;
+  /** Launches as `TEST_USER`, who takes over the guest's profile. */
+  isSignedIn?: boolean;
+}
+
+// The preset's mocks record every call: React reads the time for each component that it renders,
+// and the recorded native components retain every tree that was rendered.
+performance.now = Date.now;
+afterEach(() => jest.clearAllMocks());
 
 /** Timers are fake in every screen test. */
 export async function advanceTime(durationMs: number) {
@@ -12,10 +23,12 @@ export async function advanceTime(durationMs: number) {
 /** Renders the whole app on in-memory services, and resolves with those services. */
 export async function renderApp({
   services = createFakeServices(),
+  isSignedIn = false,
   ...profileOptions
-}: ProfileOptions & { services?: FakeServices } = {}) {
+}: RenderOptions = {}) {
   jest.useFakeTimers();
   await prepareProfile(services, profileOptions);
+  if (isSignedIn) services.auth.currentUser = TEST_USER;
   await render(<App services={services} />);
   await advanceTime(0);
   return services;
@@ -59,4 +72,11 @@ export async function setAppActive(services: FakeServices, isActive: boolean) {
 export async function setOnline(services: FakeServices, isOnline: boolean) {
   await act(() => services.network.setState({ isOnline }));
   await advanceTime(0);
+}
+
+/** Returns the matching accessibility labels, in screen order. */
+export function listLabels(pattern: RegExp) {
+  return screen
+    .getAllByLabelText(pattern)
+    .map(({ props }) => props.accessibilityLabel ?? props['aria-label']);
 }
