@@ -21,6 +21,7 @@ export function measureBandPowers(
     { length: WINDOW_LENGTH },
     (_, index) => Math.sin((Math.PI * index) / WINDOW_LENGTH) ** 2,
   );
+  const frame = new Float64Array(WINDOW_LENGTH);
   const spectrum = new Float64Array(2 * WINDOW_LENGTH);
   const edgeBins = bandEdgesHz.map((edgeHz) => Math.round(edgeHz / BIN_WIDTH_HZ));
   const frameCount = Math.floor(getDurationMs(samples) / stepMs);
@@ -28,10 +29,10 @@ export function measureBandPowers(
 
   for (let frameIndex = 0; frameIndex < frameCount; frameIndex++) {
     const startIndex = getSampleCount(frameIndex * stepMs) - WINDOW_LENGTH / 2;
-    fft.realTransform(
-      spectrum,
-      window.map((weight, index) => weight * (samples[startIndex + index] ?? 0)),
-    );
+    for (let index = 0; index < WINDOW_LENGTH; index++) {
+      frame[index] = window[index] * (samples[startIndex + index] ?? 0);
+    }
+    fft.realTransform(spectrum, frame);
     bands.forEach((powers, bandIndex) => {
       const [startBin, endBin] = [edgeBins[bandIndex], edgeBins[bandIndex + 1]];
       for (let bin = startBin; bin < endBin; bin++) {

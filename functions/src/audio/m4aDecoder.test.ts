@@ -44,6 +44,14 @@ test('rejects audio over 16 s whose header understates its duration', async () =
   await expectInvalidAudio(file, 'at most 16000 ms');
 });
 
+test('rejects a file with less audio than its header states', async () => {
+  const file = Buffer.from(speechFile);
+  const sampleCountOffset = file.indexOf('stsz') + 12;
+  const lateSizeOffset = sampleCountOffset + 4 * (file.readUInt32BE(sampleCountOffset) - 20);
+  file.writeUInt32BE(file.length, lateSizeOffset);
+  await expectInvalidAudio(file, 'decodable audio');
+});
+
 test('rejects a file that loses audio to corrupt frames', () =>
   expectInvalidAudio(Buffer.from(speechFile).fill(0x11, 2000, 8000), 'decodable audio'));
 

@@ -1,4 +1,4 @@
-import { isUint8Array } from 'node:util/types';
+import { isArrayBuffer, isUint8Array } from 'node:util/types';
 
 import { type AudioData, decoder as createAacDecoder } from '@audio/decode-aac';
 import { MAX_AUDIO_MS } from '@ttobak/api';
@@ -6,7 +6,7 @@ import { HttpsError } from 'firebase-functions/https';
 import { BufferSource, EncodedPacketSink, Input, type InputAudioTrack, MP4 } from 'mediabunny';
 
 import type { AudioDecoder } from '../speech';
-import { getDurationMs, getSampleCount } from './duration';
+import { getSampleCount } from './duration';
 import { convertToSpeechPcm } from './resample';
 
 const MAX_CHANNEL_COUNT = 2;
@@ -17,6 +17,12 @@ const MAX_PADDING_FRAME_COUNT = 4;
 
 function createAudioError(expectation: string): HttpsError {
   return new HttpsError('invalid-argument', `audioBase64: expected ${expectation}`);
+}
+
+/** The longer of two durations: a truncated file has fewer frames than its header states. */
+async function readDurationMs(track: InputAudioTrack): Promise<number> {
+  const headerSeconds = (await track.getDurationFromMetadata()) ?? 0;
+  return Math.round(1000 * Math.max(headerSeconds, await track.computeDuration()));
 }
 
 /** Counts frames, because the duration in the header can understate the audio. */
@@ -44,6 +50,11 @@ async function decodeFrames(
   }
 }
 
+/** Frees megabytes at once, which the garbage collector would let accumulate over many requests. */
+function freeSamples({ buffer }: Float32Array): void {
+  if (isArrayBuffer(buffer)) buffer.transfer(0);
+}
+
 async function decodeInput(input: Input): Promise<Float32Array> {
   const track = await input.getPrimaryAudioTrack();
   const config = await track?.getDecoderConfig();
@@ -55,7 +66,7 @@ async function decodeInput(input: Input): Promise<Float32Array> {
       `at most ${MAX_CHANNEL_COUNT} channels at ${MAX_SAMPLE_RATE_HZ} Hz, got ${config.numberOfChannels} at ${config.sampleRate} Hz`,
     );
   }
-  const durationMs = Math.round((await track.computeDuration()) * 1000);
+  const durationMs = await readDurationMs(track);
   if (durationMs > MAX_AUDIO_MS) {
     throw createAudioError(`at most ${MAX_AUDIO_MS} ms of audio, got ${durationMs} ms`);
   }
@@ -70,16 +81,15 @@ async function decodeInput(input: Input): Promise<Float32Array> {
   );
   if (channelData.length === 0) throw createAudioError('decodable AAC frames, got none');
 
-  // The decoder drops corrupt frames silently, which would be scored as omitted speech.
-  const decodedSamples = convertToSpeechPcm(channelData, sampleRate);
-  const decodedMs = Math.round(getDurationMs(decodedSamples));
+  // Corrupt and truncated frames are dropped silently, which would be scored as omitted speech.
+  const decodedMs = Math.round((1000 * channelData[0].length) / sampleRate);
   if (decodedMs < durationMs - MAX_PADDING_FRAME_COUNT * frameMs) {
     throw createAudioError(`${durationMs} ms of decodable audio, got ${decodedMs} ms`);
   }
 
   // Restores the container's duration, so that a recording of the minimum length is accepted.
-  const samples = new Float32Array(getSampleCount(durationMs));
-  samples.set(decodedSamples.subarray(0, samples.length));
+  const samples = convertToSpeechPcm(channelData, sampleRate, getSampleCount(durationMs));
+  channelData.forEach(freeSamples);
   return samples;
 }
 

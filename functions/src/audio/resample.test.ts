@@ -24,3 +24,8 @@ test('averages the channels', () => {
   const channels = [Float32Array.of(1, 0.5), Float32Array.of(0, -0.5)];
   expect(convertToSpeechPcm(channels, 16_000)).toEqual(Float32Array.of(0.5, 0));
 });
+
+test.each([16_000, 44_100])('pads audio sampled at %i Hz with silence', (sampleRate) => {
+  const samples = convertToSpeechPcm([new Float32Array(100).fill(1)], sampleRate, 200);
+  expect(samples.subarray(100)).toEqual(new Float32Array(100));
+});

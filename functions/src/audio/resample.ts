@@ -1,3 +1,5 @@
+import { memoize } from 'es-toolkit';
+
 import { SAMPLE_RATE_HZ } from '../speech';
 
 /** The low-pass cutoff as a fraction of the lower Nyquist frequency. */
@@ -29,15 +31,19 @@ function createKernel(radius: number, cutoff: number, fraction: number): Float32
   return kernel.map((weight) => weight / gain);
 }
 
-function resample(input: Float32Array, inputRateHz: number): Float32Array {
-  const step = inputRateHz / SAMPLE_RATE_HZ;
+/** `step` is the number of input samples for each output sample. */
+const getKernels = memoize((step: number): Float32Array[] => {
   const cutoff = CUTOFF_RATIO / Math.max(1, step);
   const radius = Math.ceil(ZERO_CROSSING_COUNT / cutoff);
-  const kernels = Array.from({ length: PHASE_COUNT }, (_, phase) =>
+  return Array.from({ length: PHASE_COUNT }, (_, phase) =>
     createKernel(radius, cutoff, phase / PHASE_COUNT),
   );
+});
 
-  const output = new Float32Array(Math.round(input.length / step));
+function resampleInto(output: Float32Array, input: Float32Array, inputRateHz: number): void {
+  const step = inputRateHz / SAMPLE_RATE_HZ;
+  const kernels = getKernels(step);
+  const radius = kernels[0].length / 2;
   for (let outputIndex = 0; outputIndex < output.length; outputIndex++) {
     const position = Math.round(outputIndex * step * PHASE_COUNT);
     const startIndex = Math.floor(position / PHASE_COUNT) - (radius - 1);
@@ -49,11 +55,20 @@ function resample(input: Float32Array, inputRateHz: number): Float32Array {
     }
     output[outputIndex] = sample;
   }
-  return output;
 }
 
-/** Converts one or more channels at `sampleRate` to mono PCM at `SAMPLE_RATE_HZ`. */
-export function convertToSpeechPcm(channelData: Float32Array[], sampleRate: number): Float32Array {
-  const samples = mixToMono(channelData);
-  return sampleRate === SAMPLE_RATE_HZ ? samples : resample(samples, sampleRate);
+/**
+ * Converts one or more channels at `sampleRate` to mono PCM at `SAMPLE_RATE_HZ`, cut or padded with
+ * silence to `sampleCount`.
+ */
+export function convertToSpeechPcm(
+  channelData: Float32Array[],
+  sampleRate: number,
+  sampleCount = Math.round((channelData[0].length * SAMPLE_RATE_HZ) / sampleRate),
+): Float32Array {
+  const input = mixToMono(channelData);
+  const output = new Float32Array(sampleCount);
+  if (sampleRate === SAMPLE_RATE_HZ) output.set(input.subarray(0, sampleCount));
+  else resampleInto(output, input, sampleRate);
+  return output;
 }
