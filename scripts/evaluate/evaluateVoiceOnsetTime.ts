@@ -4,22 +4,26 @@ import path from 'node:path';
 import type { PhonemeScore } from '@ttobak/api';
 import { analyzeText, composeSyllable, decomposeSyllable } from '@ttobak/korean';
 import { median } from 'es-toolkit';
-import { uniformFloat64 } from 'pure-rand/distribution/uniformFloat64';
 import { mersenne } from 'pure-rand/generator/mersenne';
+import type { RandomGenerator } from 'pure-rand/types/RandomGenerator';
 
 import { createLocalSpeechAssessor } from '../../dev/functions/localAssessor';
-import { measureLevel } from '../../functions/src/audio/levels';
+import { getSampleCount, sliceSamples } from '../../functions/src/audio/duration';
 import { createM4aDecoder } from '../../functions/src/audio/m4aDecoder';
+import { detectSpeechSegments } from '../../functions/src/audio/speechSegments';
 import { findStopSeries } from '../../functions/src/scoreAttempt/stops';
 import type { SpeechAssessor } from '../../functions/src/speech';
 import type { Measurement } from '../report';
+import { addBackground, createBabble, createWhiteNoise } from './scoring/backgroundSound';
 import { runInTemporaryDirectory, writeM4a } from './scoring/ffmpeg';
 import { measureRate } from './scoring/rates';
-import { createSimulatedAssessor, scoreSamples } from './scoring/simulation';
+import { createSimulatedAssessor, scoreSamples, simulateWords } from './scoring/simulation';
 import { loadSpeechClips, type SpeechClip } from './speechClips';
 
 const SNR_DB = 20;
 const NOISE_SEEDS = [1, 2, 3, 4, 5];
+const EXCERPT_MS = 1500;
+const EXCERPT_SPEECH_START_MS = 400;
 const PHONATIONS = ['lax', 'aspirated', 'tense'] as const;
 
 type ScoredStop = Promise<PhonemeScore | undefined>;
@@ -41,16 +45,29 @@ function listStopClips(clips: SpeechClip[]): StopClip[] {
   });
 }
 
-/** Adds white noise `SNR_DB` under the level of the whole clip. */
-function addNoise(clips: StopClip[], seed: number): StopClip[] {
-  const random = mersenne(seed);
-  return clips.map((clip) => {
-    const noiseRange = Math.sqrt(12) * 10 ** ((measureLevel(clip.samples) - SNR_DB) / 20);
-    const samples = clip.samples.map(
-      (sample) => sample + noiseRange * (uniformFloat64(random) - 0.5),
-    );
-    return { ...clip, samples };
+/** One copy of `clips` for each seed, with the background `SNR_DB` under the whole clip. */
+function listNoisyClips(
+  clips: StopClip[],
+  createBackground: (sampleCount: number, random: RandomGenerator) => Float32Array,
+): StopClip[] {
+  return NOISE_SEEDS.flatMap((seed) => {
+    const random = mersenne(seed);
+    return clips.map((clip) => {
+      const background = createBackground(clip.samples.length, random);
+      return { ...clip, samples: addBackground(clip.samples, background, SNR_DB) };
+    });
   });
+}
+
+/** Cuts or pads `clip` to `EXCERPT_MS`, with its speech starting at `EXCERPT_SPEECH_START_MS`. */
+function createExcerpt(clip: StopClip): StopClip {
+  const startMs = detectSpeechSegments(clip.samples)[0].startMs - EXCERPT_SPEECH_START_MS;
+  const samples = new Float32Array(getSampleCount(EXCERPT_MS));
+  samples.set(
+    sliceSamples(clip.samples, startMs, startMs + EXCERPT_MS),
+    getSampleCount(Math.max(0, -startMs)),
+  );
+  return { ...clip, samples };
 }
 
 function transcodeWithAac(clips: StopClip[]): Promise<StopClip[]> {
@@ -67,6 +84,14 @@ function transcodeWithAac(clips: StopClip[]): Promise<StopClip[]> {
 
 async function scoreFirstStop(samples: Float32Array, text: string): ScoredStop {
   return (await scoreSamples(createSimulatedAssessor(), samples, text))?.phonemes[0];
+}
+
+/** The simulated service reports when the text starts, which tells it from background voices. */
+async function scoreExcerptStop(samples: Float32Array, text: string): ScoredStop {
+  const [word] = simulateWords(analyzeText(text));
+  const words = [{ ...word, startMs: EXCERPT_SPEECH_START_MS }];
+  const assessor = { assessSpeech: () => Promise.resolve({ words, transcript: null }) };
+  return (await scoreSamples(assessor, samples, text))?.phonemes[0];
 }
 
 /** Puts `prefix` and a pause before the stop. The local assessor supplies only the word timings. */
@@ -103,7 +128,7 @@ async function describePhonation(phonation: string, stopClips: StopClip[]): Prom
 async function evaluateCondition(
   condition: string,
   clips: StopClip[],
-  scoreStop = scoreFirstStop,
+  { scoreStop = scoreFirstStop, hasCatchTarget = true } = {},
 ): Promise<Measurement[]> {
   const caught: boolean[] = [];
   const flagged: boolean[] = [];
@@ -113,9 +138,11 @@ async function evaluateCondition(
   }
   const flaggedTense = flagged.filter((_, index) => clips[index].phonation === 'tense');
   return [
-    measureRate(`${condition}, lax or aspirated caught against tense`, caught, {
-      minPercentage: 80,
-    }),
+    measureRate(
+      `${condition}, lax or aspirated caught against tense`,
+      caught,
+      hasCatchTarget ? { minPercentage: 80 } : undefined,
+    ),
     measureRate(`${condition}, flagged against their own text`, flagged, { maxPercentage: 3 }),
     measureRate(`${condition}, tense stops flagged against their own text`, flaggedTense),
   ];
@@ -128,17 +155,26 @@ async function evaluateCondition(
 export async function evaluateVoiceOnsetTime(dataDirectory: string): Promise<Measurement[]> {
   const clips = await loadSpeechClips(dataDirectory);
   const stopClips = listStopClips(clips);
-  const noisyClips = NOISE_SEEDS.flatMap((seed) => addNoise(stopClips, seed));
+  const noisyClips = listNoisyClips(stopClips, createWhiteNoise);
+  const voices = clips.filter(({ kind }) => kind === 'sentence').map(({ samples }) => samples);
+  const evaluateBabble = (voiceCount: number): Promise<Measurement[]> =>
+    evaluateCondition(
+      `Background voices: ${voiceCount}, at ${SNR_DB} dB SNR`,
+      listNoisyClips(stopClips.map(createExcerpt), (sampleCount, random) =>
+        createBabble(sampleCount, voices, voiceCount, random),
+      ),
+      { scoreStop: scoreExcerptStop, hasCatchTarget: false },
+    );
   const wordClips = stopClips.filter(({ kind }) => kind !== 'sentence');
   return [
     ...(await Promise.all(PHONATIONS.map((phonation) => describePhonation(phonation, stopClips)))),
     ...(await evaluateCondition('Original', stopClips)),
     ...(await evaluateCondition('AAC', await transcodeWithAac(stopClips))),
     ...(await evaluateCondition(`${SNR_DB} dB SNR, ${NOISE_SEEDS.length} seeds`, noisyClips)),
-    ...(await evaluateCondition(
-      'Words after another word and a pause',
-      wordClips,
-      (samples, text) => scoreStopAfterPause(wordClips[0], samples, text),
-    )),
+    ...(await evaluateCondition('Words after another word and a pause', wordClips, {
+      scoreStop: (samples, text) => scoreStopAfterPause(wordClips[0], samples, text),
+    })),
+    ...(await evaluateBabble(1)),
+    ...(await evaluateBabble(6)),
   ];
 }

@@ -36,6 +36,24 @@ test('does not take an earlier lip smack for the burst', () => {
   expectVoiceOnsetTime(samples, 10);
 });
 
+test('does not take room noise after digital silence for aspiration', () => {
+  const samples = addNoise(createStopSyllable(10), 0.005).fill(0, 0, getSampleCount(200));
+  expectVoiceOnsetTime(samples, 10);
+});
+
+test('returns null when a click shortly precedes the burst', () => {
+  const samples = createStopSyllable(10);
+  samples.set(createNoise(20, 0.2), getSampleCount(240));
+  expect(measureFirstOnset(samples)).toBeNull();
+});
+
+test('returns null when a background voice runs into the burst', () => {
+  const samples = createStopSyllable(10);
+  const backgroundVoice = createVowel(90, 150).map((sample) => sample / 20);
+  samples.set(backgroundVoice, getSampleCount(210));
+  expect(measureFirstOnset(samples)).toBeNull();
+});
+
 test('reports noise that could hide aspiration', () => {
   expect(measureFirstOnset(addNoise(createStopSyllable(10), 0.03)).isNoisy).toBe(true);
 });

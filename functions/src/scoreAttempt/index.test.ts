@@ -5,10 +5,12 @@ import { createScoreAttemptHandler } from '.';
 import {
   createSimulatedAssessor,
   scoreSamples,
+  simulateWords,
 } from '../../../scripts/evaluate/scoring/simulation';
 import {
   createSilence,
   createStopSyllable,
+  createVowel,
   joinSamples,
   readAudioFixture,
 } from '../../../tests/fixtures/syntheticAudio';
@@ -75,4 +77,12 @@ test('penalizes a long pause that it removes from the audio for the service', as
   const { fluency } = await scoreSamples(assessor, samples, '다 가');
   expect(fluency).toBeLessThan(60);
   expect(getDurationMs(assessor.assessSpeech.mock.calls[0][0])).toBeLessThan(2500);
+});
+
+test('counts no pause between the last word and a later vibration', async () => {
+  const [word] = simulateWords(analyzeText('다'));
+  const words = [{ ...word, startMs: 300, durationMs: 360 }];
+  assessor.assessSpeech.mockResolvedValue({ words, transcript: '다' });
+  const samples = joinSamples(createStopSyllable(60), createSilence(2000), createVowel(100, 170));
+  expect((await scoreSamples(assessor, samples, '다')).fluency).toBe(100);
 });

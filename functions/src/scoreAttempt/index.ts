@@ -10,6 +10,7 @@ import { getDurationMs } from '../audio/duration';
 import { detectSpeechSegments, shortenSilences } from '../audio/speechSegments';
 import type { AudioDecoder, SpeechAssessor } from '../speech';
 import { analyzeRequestText } from './analyzeRequestText';
+import { findReadingRange } from './fluency';
 import { scorePhonemes, summarizeScores } from './scoreAssessment';
 import { getReferenceText } from './serviceScores';
 
@@ -46,8 +47,9 @@ export function createScoreAttemptHandler({
 
     const phonemes = scorePhonemes({ analysis, assessment, recording, isSoundLesson });
     // Fluency uses the original segments, whose pauses have their full length.
+    const readSegments = segments.slice(...findReadingRange(recording.segments, assessment.words));
     return {
-      ...summarizeScores(phonemes, segments),
+      ...summarizeScores(phonemes, readSegments),
       phonemes,
       recognizedText: assessment.transcript,
     };

@@ -51,6 +51,10 @@ describe('measurePhraseInitialStops', () => {
     expect(listMeasuredIndexes('다 가', [300, 400])).toEqual([0]);
   });
 
+  test('skips a stop whose voicing is found before its word', () => {
+    expect(listMeasuredIndexes('다', [460])).toEqual([]);
+  });
+
   test('skips a stop that follows a filler', () => {
     expect(listMeasuredIndexes('다', [560])).toEqual([]);
   });

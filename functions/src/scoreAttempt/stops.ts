@@ -11,8 +11,8 @@ const MIN_LAX_VOICE_ONSET_TIME_MS = 16;
 const VELAR_ALLOWANCE_MS = 4;
 const VELAR_HIGH_VOWEL_ALLOWANCE_MS = 12;
 const LOW_AND_MID_VOWELS = 'ㅏㅐㅓㅔㅗ';
-/** The tolerance between the service's start time of a word and the measured release. */
-const MAX_TIMING_ERROR_MS = 150;
+/** How far the measured voicing may precede the service's start time of its word. */
+const MAX_TIMING_ERROR_MS = 50;
 
 const STOP_SERIES = [
   { lax: 'ㄱ', aspirated: 'ㅋ', tense: 'ㄲ' },
@@ -86,7 +86,7 @@ export function measurePhraseInitialStops(
     if (!segment || segment === previousSegment) return;
 
     const onset = measureVoiceOnset(samples, segment);
-    // A vowel well before the word belongs to a filler or a false start.
+    // A vowel well before the word belongs to a filler, a false start or a vibration.
     if (!onset || onset.voicingMs < word.startMs - MAX_TIMING_ERROR_MS) return;
     const measurement = judgeStop(phonemes[index].jamo, phonemes[index + 1].jamo, onset);
     if (measurement) measurements.set(index, measurement);
