@@ -1,14 +1,14 @@
-import type { Phoneme, TextAnalysis } from '@ttobak/korean';
+import { analyzeText, type Phoneme, type TextAnalysis } from '@ttobak/korean';
 import { at } from 'es-toolkit';
 
 import { type AlignedPhoneme, alignPhonemes } from './alignPhonemes';
-import { isSameSound } from './phoneticDistance';
+import { isTranscriptUsable } from './isTranscriptUsable';
+import { getPhoneticDistance, isSameSound } from './phoneticDistance';
 import { pronounceTranscript, type RecognizedPhoneme } from './pronounceTranscript';
 import type { Replacement } from './replacements';
 
 /** An added vowel can bring a consonant with it: 밥 as 밥프. */
 const MAX_ADDED_PHONEME_COUNT = 2;
-const LATIN_LETTER = /[a-z]/i;
 
 /** How the transcript differs from the expected pronunciation at one phoneme. */
 export type TranscriptFinding =
@@ -46,13 +46,13 @@ function isLengthening(
   return 'ㄱㄷㅂ'.includes(added.jamo) && hasLongClosure === true;
 }
 
-/** A jamo that is spelled as expected was changed only by a rule, so it is no evidence of an error. */
+/** A spelling that can stand for the expected sound is no evidence of an error: 세계 for 세 개. */
 function findSubstitution(
   expected: Phoneme,
-  { jamo, position, writtenJamo }: RecognizedPhoneme,
+  { jamo, position, alternativeJamo }: RecognizedPhoneme,
 ): TranscriptFinding | null {
-  const isSpelledAsExpected = expected.position === position && expected.jamo === writtenJamo;
-  if (isSpelledAsExpected || isSameSound(expected.jamo, jamo)) return null;
+  const isAlternative = expected.position === position && alternativeJamo.includes(expected.jamo);
+  if (isAlternative || isSameSound(expected.jamo, jamo)) return null;
   return { kind: 'substitution', recognizedJamo: jamo };
 }
 
@@ -90,6 +90,16 @@ function comparePhoneme(
   return substitution ?? { kind: isLateralized ? 'lateralization' : 'match' };
 }
 
+/** Most phonemes differ, and not merely by the one feature each of an accent: 커피 as 고비. */
+function isDifferentWord(findings: TranscriptFinding[], phonemes: Phoneme[]): boolean {
+  const distances = findings.flatMap((finding, index) =>
+    finding.kind === 'substitution'
+      ? getPhoneticDistance(phonemes[index].jamo, finding.recognizedJamo)
+      : [],
+  );
+  return distances.length > Math.max(1, findings.length / 2) && Math.max(...distances) > 1;
+}
+
 /** Replaces the findings that concern a whole word rather than its phonemes. */
 function generalizeWordFindings(
   findings: TranscriptFinding[],
@@ -100,11 +110,8 @@ function generalizeWordFindings(
     ({ kind }, index) => kind === 'omission' || phonemes[index].position !== 'medial',
   );
   if (isMissing) return findings.map(() => ({ kind: 'missingWord' }));
-  const substitutionCount = findings.filter(({ kind }) => kind === 'substitution').length;
-  if (substitutionCount <= Math.max(1, findings.length / 2)) return findings;
-  return findings.map((finding) =>
-    finding.kind === 'substitution' ? { kind: 'differentWord' } : finding,
-  );
+  if (!isDifferentWord(findings, phonemes)) return findings;
+  return findings.map(({ kind }) => ({ kind: kind === 'match' ? 'match' : 'differentWord' }));
 }
 
 /** Leaving out a word alters the sound changes of the consonants beside it. */
@@ -119,19 +126,32 @@ function excuseNeighboursOfMissingWords(
   });
 }
 
-/**
- * One finding for each of `analysis.phonemes`. Returns null when `transcript` has no Hangul, or
- * writes Hangul in Latin letters, which would look like an omission: TV를 for 티비를.
- */
+/** Unscored letters that are read aloud are no added sound: the 씨 of 비타민C. */
+function excuseUnscoredLetters(
+  findings: TranscriptFinding[],
+  { reading, phonemes }: TextAnalysis,
+): TranscriptFinding[] {
+  const isSyllableBeforeLetter = Array.from(
+    reading.matchAll(/[가-힣]([^가-힣]*)/g),
+    ([, unscoredText]) => /\p{Letter}/u.test(unscoredText),
+  );
+  return findings.map((finding, index) =>
+    finding.kind === 'insertion' && isSyllableBeforeLetter[phonemes[index].syllableIndex]
+      ? { kind: 'match' }
+      : finding,
+  );
+}
+
+/** One finding for each of `analysis.phonemes`, or null when `transcript` is not usable. */
 export function compareTranscript(
   analysis: TextAnalysis,
   transcript: string,
   replacements: Replacement[],
 ): TranscriptFinding[] | null {
   const { phonemes, syllables } = analysis;
-  const recognized = pronounceTranscript(transcript, analysis);
-  const hasUnexpectedLatin = LATIN_LETTER.test(transcript) && !LATIN_LETTER.test(analysis.reading);
-  if (recognized.length === 0 || hasUnexpectedLatin) return null;
+  const transcriptAnalysis = analyzeText(transcript);
+  if (!isTranscriptUsable(transcriptAnalysis, analysis)) return null;
+  const recognized = pronounceTranscript(transcriptAnalysis, analysis);
   const findings = alignPhonemes(analysis, recognized, replacements).map((aligned, index) =>
     comparePhoneme(phonemes[index], aligned, phonemes.at(index + 1)),
   );
@@ -142,5 +162,5 @@ export function compareTranscript(
   const wordFindings = [...indexesByWord.values()].flatMap((indexes) =>
     generalizeWordFindings(at(findings, indexes), at(phonemes, indexes)),
   );
-  return excuseNeighboursOfMissingWords(wordFindings, phonemes);
+  return excuseUnscoredLetters(excuseNeighboursOfMissingWords(wordFindings, phonemes), analysis);
 }

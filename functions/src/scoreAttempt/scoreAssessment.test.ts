@@ -40,6 +40,8 @@ describe('errors in the transcript', () => {
     ['김밥', '김바프', ['ㅂ insertion ㅡ']],
     ['포도', '포도우', ['ㅗ insertion ㅜ']],
     ['나무', '나물', ['ㅜ insertion ㄹ']],
+    ['커피', '고비', ['ㅋ substitution ㄱ', 'ㅓ substitution ㅗ', 'ㅍ substitution ㅂ']],
+    ['두 잔 주세요', '2잔 추세요', ['ㅈ substitution ㅊ']],
     ['머리', '멀리', ['ㄹ distortion']],
     ['아마', '하마', ['ㅏ distortion unattributed']],
   ])('%s heard as %s gives %j', (text, transcript, expected) => {
@@ -58,6 +60,16 @@ describe('errors in the transcript', () => {
     );
   });
 
+  test('blames no missing or added sound in a different word', () => {
+    const errors = listErrors('안녕하세요', '감사합니다');
+    expect(errors.filter((error) => !error.endsWith('unattributed'))).toEqual([]);
+  });
+
+  test('needs a second source for an omission in a lone syllable', () => {
+    expect(listErrors('밥', '바')).toEqual(['ㅂ distortion']);
+    expect(listErrors('밥', '바', setPhonemeScore(2, 75))).toEqual(['ㅂ omission']);
+  });
+
   test('needs a second source for a substitution in a lone syllable', () => {
     expect(listErrors('살', '쌀')).toEqual(['ㅅ distortion']);
     expect(listErrors('살', '쌀', setPhonemeScore(0, 75))).toEqual(['ㅅ substitution ㅆ']);
@@ -71,6 +83,13 @@ describe('correct speech', () => {
 
   test.each([
     ['a homophone', '같이', '가치'],
+    ['a homophone through a variant of the transcript', '세 개', '세계'],
+    ['the particle 에 transcribed as 의', '집에 가요', '집의 가요'],
+    ['a glide spelled after ㅈ', '주스', '쥬스'],
+    ['native numbers transcribed as digits', '하나 둘 셋', '1 2 3'],
+    ['a time transcribed as digits', '열두 시 반', '12:30'],
+    ['an unscored letter read aloud after a final', '비타민C 주세요', '비타민씨 주세요'],
+    ['Latin letters beyond those of the text', 'BTS를 티비로 봐요', 'bts를 tv로 봐요'],
     ['other spacing', '밥, 먹을 수 있어요', '밥먹을수있어요'],
     ['a filler', '밥 주세요', '밥 어 주세요'],
     ['a repeated word', '밥 주세요', '밥 밥 주세요'],

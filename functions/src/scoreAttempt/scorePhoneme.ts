@@ -7,7 +7,7 @@ import type { StopMeasurement } from './stops';
 
 /** A service score below this marks a distortion, and does not vouch for a missing word. */
 const MIN_ACCEPTABLE_SERVICE_SCORE = 70;
-/** A service score below this confirms a substitution in a lone syllable. */
+/** A service score below this confirms a substitution or an omission in a lone syllable. */
 export const MIN_GOOD_SERVICE_SCORE = 85;
 /** For a phoneme that only the transcript contains: a match is not proof. */
 const UNASSESSED_SCORE = 75;
@@ -65,7 +65,9 @@ function judgeFinding(
 ): Verdict | null {
   switch (finding.kind) {
     case 'omission':
-      return createVerdict('omission', 0);
+      return isConfident
+        ? createVerdict('omission', 0)
+        : createVerdict('distortion', PARTIAL_CREDIT_SCORE);
     case 'insertion':
       return createVerdict('insertion', isConfident ? INSERTION_SCORE : PARTIAL_CREDIT_SCORE, {
         recognizedJamo: finding.recognizedJamo,
@@ -95,7 +97,7 @@ function judgeFinding(
  *
  * 1. The service's score is the starting value and the upper limit. Agreement never raises it.
  * 2. The service overlooks single wrong sounds, so a mismatch in the transcript lowers the score and
- *    names the error. In a lone syllable it takes a second source to make that a substitution.
+ *    names the error. In a lone syllable it takes a second source to confirm the error.
  * 3. The recognizer corrects errors into real words, so a clearly wrong voice onset time is a
  *    substitution even when the transcript matches.
  */

@@ -56,3 +56,7 @@ test('accepts words that the service split differently', () => {
 test('leaves unscored text out of the reference text', () => {
   expect(getReferenceText(analyzeText('OK, 같이 가요! 😀 ㅋㅋ'))).toBe('같이 가요');
 });
+
+test('separates the words around punctuation in the reference text', () => {
+  expect(getReferenceText(analyzeText('밥,물'))).toBe('밥 물');
+});

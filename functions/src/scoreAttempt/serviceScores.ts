@@ -13,10 +13,9 @@ export interface ServiceScore {
 /** The phonemes that each of the service's unnamed entries would score, in order. */
 type EntryLayout = Phoneme[][];
 
-/** The scored syllables in ordinary spelling and spacing, with digits spelled out. */
-export function getReferenceText({ syllables }: TextAnalysis): string {
-  const words = Map.groupBy(syllables, ({ wordIndex }) => wordIndex).values();
-  return [...words].map((word) => word.map(({ written }) => written).join('')).join(' ');
+/** The scored syllables in ordinary spelling, with digits spelled out and a space for other text. */
+export function getReferenceText({ reading }: TextAnalysis): string {
+  return reading.replace(/[^가-힣]+/g, ' ').trim();
 }
 
 /** True when a sound change gave the syllable an initial that its spelling lacks: 어 in 먹어. */
