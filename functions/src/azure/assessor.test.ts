@@ -97,6 +97,13 @@ describe('responses', () => {
     },
   );
 
+  test('treats a success with an empty transcript as no speech', async () => {
+    queueReplies('assessment', {
+      body: { RecognitionStatus: 'Success', NBest: [{ Lexical: '' }] },
+    });
+    expect(await assessSpeech()).toBeNull();
+  });
+
   test('treats only omitted words as no speech', async () => {
     queueReplies('assessment', createWordsReply({ Word: '사과', ErrorType: 'Omission' }));
     expect(await assessSpeech()).toBeNull();

@@ -70,7 +70,11 @@ function toTimedScore(entry: Entry): TimedScore {
 export function parseAssessedWords(body: unknown): WordAssessment[] | null {
   const hypothesis = parseHypothesis(body);
   if (!hypothesis) return null;
-  if (hypothesis.Words.length === 0) throw new AzureError('response without Words', 'permanent');
+  if (hypothesis.Words.length === 0) {
+    // Noise can be reported as a success with an empty transcript.
+    if (hypothesis.Lexical === '') return null;
+    throw new AzureError('response without Words', 'permanent');
+  }
   const words = hypothesis.Words.filter((word) => getGrade(word).ErrorType !== 'Insertion').map(
     (word) => ({
       ...toTimedScore(word),
