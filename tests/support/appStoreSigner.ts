@@ -1,4 +1,4 @@
-import { createPublicKey, generateKeyPairSync } from 'node:crypto';
+import { createPublicKey, generateKeyPairSync, sign } from 'node:crypto';
 
 import jwt from 'jsonwebtoken';
 import { KJUR } from 'jsrsasign';
@@ -16,18 +16,21 @@ function generatePrivateKey() {
 
 /** Returns Base64 of the DER encoding. `subject` and `issuer` have a `name` and a `privateKey`. */
 function createCertificate(subject, issuer, extensions) {
-  const certificate = new KJUR.asn1.x509.Certificate({
+  const fields = {
     serial: { int: 1 },
     subject: { str: `/CN=${subject.name}` },
     sbjpubkey: createPublicKey(subject.privateKey).export({ type: 'spki', format: 'pem' }),
     issuer: { str: `/CN=${issuer.name}` },
-    cakey: issuer.privateKey,
     sigalg: 'SHA256withECDSA',
     notbefore: '200101000000Z',
     notafter: '491231000000Z',
     ext: extensions,
-  });
-  return Buffer.from(certificate.getEncodedHex(), 'hex').toString('base64');
+  };
+  // Node signs, because jsrsasign's own ECDSA takes about a second under Jest.
+  const signedBytes = Buffer.from(new KJUR.asn1.x509.TBSCertificate(fields).tohex(), 'hex');
+  const sighex = sign('sha256', signedBytes, issuer.privateKey).toString('hex');
+  const certificate = new KJUR.asn1.x509.Certificate({ ...fields, sighex });
+  return Buffer.from(certificate.tohex(), 'hex').toString('base64');
 }
 
 /** Signs payloads as the App Store does, with a new synthetic certificate chain. */
