@@ -3,10 +3,14 @@ import type { ReactNode } from 'react';
 import { RADIUS, SPACING } from '../constants/layout';
 import type { ContentItem } from '../content/types';
 import { createStylesHook, useTranslation } from '../hooks/useAppearance';
+import { useFontScale } from '../hooks/useFontScale';
 import type { ModelAudio } from '../hooks/useModelAudio';
 import { Meaning } from './Meaning';
 import { SpeakerIcon } from './SpeakerIcon';
 import { Row, Text, Touchable } from './ui';
+
+/** At the default text size. Three buttons wrap below it, so that no meaning breaks mid-word. */
+const MIN_BUTTON_WIDTH = 78;
 
 interface WordButtonsProps {
   words: ContentItem[];
@@ -17,6 +21,8 @@ interface WordButtonsProps {
 export function WordButtons({ words, audio }: WordButtonsProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const fontScale = useFontScale();
+  const flexBasis = words.length === 3 ? MIN_BUTTON_WIDTH * fontScale : '45%';
   return (
     <Row isWrapping align="stretch">
       {words.map(({ id, text, translations }) => (
@@ -24,7 +30,7 @@ export function WordButtons({ words, audio }: WordButtonsProps): ReactNode {
           key={id}
           aria-label={t('audio.play', { text })}
           onPress={() => void audio.playText(text)}
-          style={[styles.button, { flexBasis: words.length === 3 ? '30%' : '45%' }]}
+          style={[styles.button, { flexBasis }]}
         >
           <Row gap="xs">
             <SpeakerIcon audio={audio} text={text} />

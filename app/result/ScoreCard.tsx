@@ -60,12 +60,10 @@ export function ScoreCard({ score, previousTotal }: ScoreCardProps): ReactNode {
               accessible
               aria-label={`${t(`result.${name}`)}: ${Math.round(score[name])}`}
             >
-              <Row>
-                <Column flex={1}>
-                  <Text variant="caption" color="onSurfaceVariant">
-                    {t(`result.${name}`)}
-                  </Text>
-                </Column>
+              <Row isWrapping justify="space-between" style={{ rowGap: 0 }}>
+                <Text variant="caption" color="onSurfaceVariant">
+                  {t(`result.${name}`)}
+                </Text>
                 <Text size={16} weight={800} language="en">
                   {Math.round(score[name])}
                 </Text>
