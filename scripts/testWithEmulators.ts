@@ -15,8 +15,8 @@ async function runEmulatorTests(command: string): Promise<void> {
     extraCodebases: { loopback: 'tests/emulator/loopbackFunctions.ts' },
     environment: {
       APP_STORE_PRIVATE_KEY: generateAppStoreKey(),
-      // In the load test, 10 calls wait for the speech server while the others are refused.
-      FUNCTIONS_EMULATOR_PARALLEL: '11',
+      // In the load test, 4 calls wait for the speech server while the others are refused.
+      FUNCTIONS_EMULATOR_PARALLEL: '5',
     },
   });
 }
