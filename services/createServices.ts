@@ -15,7 +15,7 @@ import { createApiClient } from './firebase/apiClient';
 import { createAuth, type RequestGoogleIdToken } from './firebase/auth';
 import { createEntitlements, createUserDocuments } from './firebase/documents';
 import type { Firebase } from './firebase/firebase';
-import { playHapticFeedback } from './haptics';
+import { createHaptics } from './haptics';
 import { createNetwork } from './network';
 import { createNotifications } from './notifications';
 import { createPermissions } from './permissions';
@@ -29,11 +29,12 @@ export function createServices(
 ): Services {
   const appState = createAppState();
   const audioSession = createAudioSession();
+  const recorder = createRecorder(createMicrophone(audioSession));
 
   return {
     auth: createAuth(firebase.auth, requestGoogleIdToken, AsyncStorage),
     api: createApiClient(firebase.functions),
-    recorder: createRecorder(createMicrophone(audioSession)),
+    recorder,
     player: createPlayer(audioSession, appState),
     audioCache: createAudioCache(),
     storage: AsyncStorage,
@@ -47,7 +48,7 @@ export function createServices(
     userDocuments: createUserDocuments(firebase),
     notifications: createNotifications(),
     sharing: { shareViewAsImage },
-    haptics: { play: playHapticFeedback },
+    haptics: createHaptics(recorder.isRecording),
     locale: { getLanguageTags: () => getLocales().map(({ languageTag }) => languageTag) },
   };
 }

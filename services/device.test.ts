@@ -11,7 +11,7 @@ import { getStoreBillingModule } from '../modules/store-billing';
 import { createAppState } from './appState';
 import { createBilling } from './billing';
 import { createClock } from './clock';
-import { playHapticFeedback } from './haptics';
+import { createHaptics } from './haptics';
 import { createNetwork } from './network';
 import { createNotifications } from './notifications';
 import { shareViewAsImage } from './sharing';
@@ -202,9 +202,17 @@ describe('haptics', () => {
   ])('plays %s feedback', (feedback, playNativeEffect, expectedArguments) => {
     playNativeEffect.mockResolvedValue();
 
-    playHapticFeedback(feedback);
+    createHaptics(() => false).play(feedback);
 
     expect(playNativeEffect).toHaveBeenCalledWith(...expectedArguments);
+  });
+
+  it('plays nothing while recording', () => {
+    Haptics.impactAsync.mockClear();
+
+    createHaptics(() => true).play('impact');
+
+    expect(Haptics.impactAsync).not.toHaveBeenCalled();
   });
 });
 

@@ -5,7 +5,7 @@ import {
   selectionAsync,
 } from 'expo-haptics';
 
-import type { HapticFeedback } from './types';
+import type { HapticFeedback, Services } from './types';
 
 const EFFECTS: Record<HapticFeedback, () => Promise<void>> = {
   selection: () => selectionAsync(),
@@ -14,8 +14,14 @@ const EFFECTS: Record<HapticFeedback, () => Promise<void>> = {
   error: () => notificationAsync(NotificationFeedbackType.Error),
 };
 
-export function playHapticFeedback(feedback: HapticFeedback): void {
-  EFFECTS[feedback]().catch((error: unknown) => {
-    console.warn(`Failed to play haptic feedback "${feedback}"`, error);
-  });
+/** Silent while recording, because the microphone would pick up the vibration. */
+export function createHaptics(isRecording: () => boolean): Services['haptics'] {
+  return {
+    play: (feedback) => {
+      if (isRecording()) return;
+      EFFECTS[feedback]().catch((error: unknown) => {
+        console.warn(`Failed to play haptic feedback "${feedback}"`, error);
+      });
+    },
+  };
 }

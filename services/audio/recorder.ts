@@ -18,7 +18,7 @@ export interface Microphone {
 }
 
 /** Runs overlapping calls in order, and releases each recording on every path. */
-export function createRecorder(microphone: Microphone): Recorder {
+export function createRecorder(microphone: Microphone): Recorder & { isRecording: () => boolean } {
   const mutex = new Mutex();
   let recording: Recording | null = null;
   let isStarted = false;
@@ -48,6 +48,8 @@ export function createRecorder(microphone: Microphone): Recorder {
           throw error;
         }
       }),
+
+    isRecording: () => isStarted,
 
     getLevel: () => (recording && isStarted ? recording.getLevel() : 0),
 
