@@ -1,17 +1,13 @@
 import { createOpusDecoder } from '@audio/decode-opus/core';
 import { MAX_AUDIO_MS } from '@ttobak/api';
-import { HttpsError } from 'firebase-functions/https';
-import { BufferSource, EncodedPacketSink, Input, type InputAudioTrack, WEBM } from 'mediabunny';
+import { EncodedPacketSink, type Input, type InputAudioTrack, WEBM } from 'mediabunny';
 
+import { createAudioError, decodeContainer } from '../../functions/src/audio/container';
 import { getSampleCount } from '../../functions/src/audio/duration';
 import { createM4aDecoder } from '../../functions/src/audio/m4aDecoder';
 import { type AudioDecoder, SAMPLE_RATE_HZ } from '../../functions/src/speech';
 
 const WEBM_MAGIC_BYTES = [0x1a, 0x45, 0xdf, 0xa3];
-
-function createAudioError(expectation: string): HttpsError {
-  return new HttpsError('invalid-argument', `audioBase64: expected ${expectation}`);
-}
 
 /** Counts decoded samples, because Chromium may write no duration in the header. */
 async function decodeOpusTrack(track: InputAudioTrack): Promise<Float32Array> {
@@ -36,19 +32,12 @@ async function decodeOpusTrack(track: InputAudioTrack): Promise<Float32Array> {
   }
 }
 
-async function decodeWebm(bytes: Uint8Array): Promise<Float32Array> {
-  const input = new Input({ source: new BufferSource(bytes), formats: [WEBM] });
-  try {
-    const track = await input.getPrimaryAudioTrack();
-    if (!track || (await track.getCodec()) !== 'opus') {
-      throw createAudioError('a WebM file with an Opus track');
-    }
-    return await decodeOpusTrack(track);
-  } catch (error) {
-    throw error instanceof HttpsError ? error : createAudioError('a well-formed WebM file');
-  } finally {
-    input.dispose();
+async function decodeWebmInput(input: Input): Promise<Float32Array> {
+  const track = await input.getPrimaryAudioTrack();
+  if (!track || (await track.getCodec()) !== 'opus') {
+    throw createAudioError('a WebM file with an Opus track');
   }
+  return decodeOpusTrack(track);
 }
 
 /** Adds WebM, the only format that Chromium records, to the production m4a decoder. */
@@ -57,7 +46,9 @@ export function createDevAudioDecoder(): AudioDecoder {
   return {
     decodeAudio(bytes) {
       const isWebm = WEBM_MAGIC_BYTES.every((byte, index) => bytes[index] === byte);
-      return isWebm ? decodeWebm(bytes) : m4aDecoder.decodeAudio(bytes);
+      return isWebm
+        ? decodeContainer(bytes, { name: 'WebM', format: WEBM }, decodeWebmInput)
+        : m4aDecoder.decodeAudio(bytes);
     },
   };
 }

@@ -2,10 +2,10 @@ import { isArrayBuffer, isUint8Array } from 'node:util/types';
 
 import { type AudioData, decoder as createAacDecoder } from '@audio/decode-aac';
 import { MAX_AUDIO_MS } from '@ttobak/api';
-import { HttpsError } from 'firebase-functions/https';
-import { BufferSource, EncodedPacketSink, Input, type InputAudioTrack, MP4 } from 'mediabunny';
+import { EncodedPacketSink, type Input, type InputAudioTrack, MP4 } from 'mediabunny';
 
 import type { AudioDecoder } from '../speech';
+import { createAudioError, decodeContainer } from './container';
 import { getSampleCount } from './duration';
 import { convertToSpeechPcm } from './resample';
 
@@ -14,10 +14,6 @@ const MAX_SAMPLE_RATE_HZ = 96_000;
 const SAMPLES_PER_AAC_FRAME = 1024;
 /** Encoder priming and padding: the frames by which a stream may differ from its duration. */
 const MAX_PADDING_FRAME_COUNT = 4;
-
-function createAudioError(expectation: string): HttpsError {
-  return new HttpsError('invalid-argument', `audioBase64: expected ${expectation}`);
-}
 
 /** The longer of two durations: a truncated file has fewer frames than its header states. */
 async function readDurationMs(track: InputAudioTrack): Promise<number> {
@@ -96,15 +92,6 @@ async function decodeInput(input: Input): Promise<Float32Array> {
 /** Decodes AAC in an MP4 container, in memory. An overlong file is rejected before decoding. */
 export function createM4aDecoder(): AudioDecoder {
   return {
-    async decodeAudio(bytes) {
-      const input = new Input({ source: new BufferSource(bytes), formats: [MP4] });
-      try {
-        return await decodeInput(input);
-      } catch (error) {
-        throw error instanceof HttpsError ? error : createAudioError('a well-formed m4a file');
-      } finally {
-        input.dispose();
-      }
-    },
+    decodeAudio: (bytes) => decodeContainer(bytes, { name: 'm4a', format: MP4 }, decodeInput),
   };
 }
