@@ -3,7 +3,7 @@ import { analyzeText } from '@ttobak/korean';
 import { createAttemptScore } from '../tests/support/fakeServices';
 import { createScoreWithError } from '../tests/support/scores';
 import { scoreTranscript } from '../tests/support/scoreTranscript';
-import { getAspirationVerdict, getFeedback } from './feedback';
+import { getAspirationVerdict, getFeedback, hasFailedBefore } from './feedback';
 
 /** A score of 물 주세요 in which every phoneme of 주세요 has `changes`. */
 function createScoreWithSecondWord(changes) {
@@ -114,3 +114,8 @@ test.each([
     ).toBe(expected);
   },
 );
+
+test('hasFailedBefore ignores an earlier score that lacks the syllable', () => {
+  const lastPhoneme = createAttemptScore('물 주세요').phonemes.at(-1);
+  expect(hasFailedBefore(lastPhoneme, [createAttemptScore('물', 20)])).toBe(false);
+});

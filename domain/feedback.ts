@@ -74,6 +74,15 @@ export function isPhonemeWrong({ isAttributed, errorType, score }: PhonemeScore)
   return isAttributed && (errorType !== 'none' || getScoreBand(score) === 'error');
 }
 
+export function hasFailedBefore(
+  { syllableIndex, position }: PhonemeScore,
+  earlierScores: AttemptScore[],
+): boolean {
+  return earlierScores
+    .flatMap((score) => getSyllablePhonemes(score, syllableIndex))
+    .some((phoneme) => phoneme.position === position && isPhonemeWrong(phoneme));
+}
+
 /** `borderline` is outside the expected zone, but not clearly enough for the scorer to object. */
 export function getAspirationVerdict(
   phoneme: PhonemeScore,

@@ -1,11 +1,11 @@
-import type { AttemptScore, PhonemeScore } from '@ttobak/api';
+import type { AttemptScore } from '@ttobak/api';
 import { analyzeText } from '@ttobak/korean';
 import { type ReactNode, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { PlaybackButtons } from '../../components/PlaybackButtons';
 import { Button, Row, Screen } from '../../components/ui';
-import { getFeedback, isPhonemeWrong } from '../../domain/feedback';
+import { getFeedback, hasFailedBefore } from '../../domain/feedback';
 import { useTranslation } from '../../hooks/useAppearance';
 import type { ModelAudio } from '../../hooks/useModelAudio';
 import { AdviceCard } from './AdviceCard';
@@ -39,11 +39,6 @@ export function ResultView({
   const analysis = useMemo(() => analyzeText(text), [text]);
   const feedback = getFeedback(analysis, score);
 
-  function hasFailedBefore(phoneme: PhonemeScore): boolean {
-    const phonemeIndex = score.phonemes.indexOf(phoneme);
-    return earlierScores.some(({ phonemes }) => isPhonemeWrong(phonemes[phonemeIndex]));
-  }
-
   return (
     <Screen
       header={header}
@@ -69,7 +64,7 @@ export function ResultView({
       {feedback.kind === 'sound' ? (
         <SoundFixCard
           feedback={feedback}
-          isRepeatedFailure={hasFailedBefore(feedback.phoneme)}
+          isRepeatedFailure={hasFailedBefore(feedback.phoneme, earlierScores)}
           score={score}
         />
       ) : (

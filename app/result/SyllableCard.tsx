@@ -29,28 +29,33 @@ export function SyllableCard({
   const showPhonemeSheet = usePhonemeSheet(score);
   const fontSize = syllables.length <= MAX_LARGE_SYLLABLE_COUNT ? 36 : 28;
 
+  function renderUnscoredText(text: string, segmentIndex: number): ReactNode {
+    return (
+      <Text
+        key={segmentIndex}
+        language="ko"
+        variant="display"
+        size={fontSize}
+        weight={400}
+        color="onSurfaceVariant"
+        allowFontScaling={false}
+        style={styles.unscored}
+      >
+        {text}
+      </Text>
+    );
+  }
+
   function renderSegment(segment: WordSegment, segmentIndex: number): ReactNode {
-    if (segment.kind === 'unscored') {
-      return (
-        <Text
-          key={segmentIndex}
-          language="ko"
-          variant="display"
-          size={fontSize}
-          weight={400}
-          color="onSurfaceVariant"
-          allowFontScaling={false}
-          style={styles.unscored}
-        >
-          {segment.text}
-        </Text>
-      );
-    }
+    if (segment.kind === 'unscored') return renderUnscoredText(segment.text, segmentIndex);
+    const { written } = syllables[segment.syllableIndex];
     const phonemes = getSyllablePhonemes(score, segment.syllableIndex);
+    // Another version of the engine may have read the text's digits as fewer syllables.
+    if (phonemes.length === 0) return renderUnscoredText(written, segmentIndex);
     return (
       <ScoredSyllable
         key={segmentIndex}
-        text={syllables[segment.syllableIndex].written}
+        text={written}
         score={getMeanScore(phonemes)}
         fontSize={fontSize}
         isHighlighted={segment.syllableIndex === highlightedIndex}

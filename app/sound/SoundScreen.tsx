@@ -10,12 +10,12 @@ import { RADIUS } from '../../constants/layout';
 import { findMinimalPairSets } from '../../content/minimalPairs';
 import { getSoundGuide } from '../../content/sounds';
 import { createFreeSession } from '../../domain/practice';
+import { listSoundItems } from '../../domain/soundItems';
 import { useTranslation } from '../../hooks/useAppearance';
 import { useModelAudio } from '../../hooks/useModelAudio';
 import { usePreferences } from '../../hooks/useStores';
 import type { ScreenProps } from '../navigation/routes';
 import { ExampleCard } from './ExampleCard';
-import { listSoundItems } from './listSoundItems';
 
 /** The listening drill uses every set. */
 const MAX_VISIBLE_SET_COUNT = 3;

@@ -15,7 +15,7 @@ export function MissedItemsCard({ items }: { items: GameItem[] }): ReactNode {
   const styles = useStyles();
 
   function openPractice(practiceItems: GameItem[]): void {
-    navigation.push('Practice', { session: createReviewSession(practiceItems) });
+    navigation.navigate('Practice', { session: createReviewSession(practiceItems) });
   }
 
   return (

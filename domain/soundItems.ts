@@ -1,9 +1,9 @@
 import type { PhonemePosition } from '@ttobak/korean';
 import { uniqBy } from 'es-toolkit';
 
-import { findMinimalPairSets } from '../../content/minimalPairs';
-import { findSoundLesson, getSoundGuide } from '../../content/sounds';
-import type { ContentItem } from '../../content/types';
+import { findMinimalPairSets } from '../content/minimalPairs';
+import { findSoundLesson, getSoundGuide } from '../content/sounds';
+import type { ContentItem } from '../content/types';
 
 /** Returns the sound's stage lesson, or else its example and the minimal-pair words that have it. */
 export function listSoundItems(jamo: string, position: PhonemePosition): ContentItem[] {
