@@ -78,7 +78,7 @@ module.exports = defineConfig([
   },
   {
     files: TEST_FILES,
-    ignores: ['tests/{e2e,screenshots}/**'],
+    ignores: ['tests/{benchmark,e2e,screenshots}/**'],
     extends: [jest.configs['flat/recommended']],
     rules: {
       'jest/expect-expect': ['error', { assertFunctionNames: ['expect*', 'assert*', 'fc.assert'] }],

@@ -31,5 +31,6 @@ const platformProjects = ['ios', 'android'].map((platform) => ({
 
 module.exports = {
   testTimeout: 120_000,
+  maxWorkers: '100%',
   projects: [logicProject, '<rootDir>/functions/jest.config.js', ...platformProjects],
 };

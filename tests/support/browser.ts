@@ -23,9 +23,9 @@ export function collectConsoleProblems(page: Page) {
 }
 
 /** A Playwright `webServer` that serves the dev entry. */
-export function getMetroServer(port: number) {
+export function getMetroServer(port: number, extraOptions = '') {
   return {
-    command: `npx expo start dev --port ${port} --host localhost`,
+    command: `npx expo start dev --port ${port} --host localhost ${extraOptions}`,
     cwd: process.cwd(),
     env: { EXPO_OFFLINE: '1', EXPO_UNSTABLE_HEADLESS: '1' },
     port,
