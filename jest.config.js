@@ -9,7 +9,7 @@ function toRoots(directories) {
 
 const logicProject = {
   ...serverProject,
-  rootDir: __dirname,
+  rootDir: '.',
   displayName: 'logic',
   roots: toRoots(['constants', 'content', 'domain', 'locales', 'packages', 'stores']),
 };
