@@ -2,8 +2,10 @@ import { createHash } from 'node:crypto';
 import { gzipSync } from 'node:zlib';
 
 import { composeSyllable, getPronunciation, romanizeText } from '@ttobak/korean';
+import type { ExceptionTable } from '@ttobak/korean/src/exceptions/exceptionTable';
 import exceptionTable from '@ttobak/korean/src/exceptions/exceptionTable.generated.json';
-import { pronounceSyllables } from '@ttobak/korean/src/pronounce';
+import { applyBoundaryKinds, pronounceSyllables } from '@ttobak/korean/src/pronounce';
+import type { BoundaryKind } from '@ttobak/korean/src/rules/types';
 import { romanize } from 'koroman';
 
 import { buildExceptionTable } from '../generateExceptionTable/buildExceptionTable';
@@ -54,20 +56,54 @@ function isHeldOut({ text }: Row): boolean {
   return createHash('sha256').update(lemma).digest().readUInt32BE() % HASH_BUCKET_COUNT === 0;
 }
 
+/** The pronunciation of `word` for each combination of its accepted boundary kinds. */
+function listReadings(word: string, table: ExceptionTable): string[] {
+  const syllables = pronounceSyllables(word, table);
+  const writtenSyllables = syllables.map(({ written }) => written);
+  let combinations: BoundaryKind[][] = [[]];
+  for (const { boundaryKinds } of syllables) {
+    combinations = combinations.flatMap((kinds) => boundaryKinds.map((kind) => [...kinds, kind]));
+  }
+  return combinations.map((kinds) =>
+    applyBoundaryKinds(writtenSyllables, (index) => [kinds[index - 1]])
+      .map(composeSyllable)
+      .join(''),
+  );
+}
+
+/** Reports both rates, because accepting every reading would maximize the first. */
+function measureAcceptance(name: string, rows: Row[], table: ExceptionTable): Measurement {
+  let acceptedCount = 0;
+  let falseAcceptanceCount = 0;
+  for (const { text, expected } of rows) {
+    const permittedReadings = expected.map(extractLetters);
+    const readings = listReadings(text, table);
+    if (readings.some((reading) => permittedReadings.includes(reading))) acceptedCount++;
+    if (readings.some((reading) => !permittedReadings.includes(reading))) falseAcceptanceCount++;
+  }
+  const [acceptedPercent, falseAcceptancePercent] = [acceptedCount, falseAcceptanceCount].map(
+    (count) => ((100 * count) / rows.length).toFixed(2),
+  );
+  return {
+    name,
+    value: `${acceptedPercent}% of ${rows.length}; an unlisted reading accepted in ${falseAcceptancePercent}%`,
+  };
+}
+
 /** Rebuilds the table without a tenth of the lemmas, and measures it on those. */
 function measureUnseenWords(dataDirectory: string): Measurement[] {
   const table = buildExceptionTable(
     readRows(dataDirectory, 'dictionary-entries.tsv').filter((row) => !isHeldOut(row)),
     readRows(dataDirectory, 'dictionary-large.tsv').filter((row) => !isHeldOut(row)),
   );
-  return ['dictionary.tsv', 'dictionary-large.tsv'].map((fileName) => {
+  return ['dictionary.tsv', 'dictionary-large.tsv'].flatMap((fileName) => {
     const rows = readRows(dataDirectory, fileName).filter(isHeldOut);
     const accuracy = computeAccuracy(rows, (text) =>
       pronounceSyllables(text, table).map(composeSyllable).join(''),
     );
     const baselineAccuracy = computeAccuracy(rows, pronounceBySpelling);
     const targetPercent = Math.max(UNSEEN_TARGET_PERCENT, (100 + baselineAccuracy) / 2);
-    return {
+    const accuracyMeasurement = {
       name: `Unseen words of ${fileName}`,
       value: `${accuracy.toFixed(2)}% of ${rows.length}; spelling rules alone ${baselineAccuracy.toFixed(2)}%`,
       target: {
@@ -75,6 +111,14 @@ function measureUnseenWords(dataDirectory: string): Measurement[] {
         isMet: accuracy >= targetPercent,
       },
     };
+    return [
+      accuracyMeasurement,
+      measureAcceptance(
+        `Unseen words of ${fileName} with the dictionary's reading accepted`,
+        rows,
+        table,
+      ),
+    ];
   });
 }
 

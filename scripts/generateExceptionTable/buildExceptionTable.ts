@@ -4,11 +4,20 @@ import { differenceBy } from 'es-toolkit';
 
 import { isPredicate, mergeHeadwords } from './headwords';
 import { labelBoundaries } from './labelBoundaries';
-import { learnPatterns, listExceptionWords } from './learnPatterns';
+import { learnAlternatives } from './learnAlternatives';
+import { learnPatterns } from './learnPatterns';
 import { listContractedForms } from './listContractedForms';
+import { listExceptionWords } from './listExceptionWords';
 import { listHomographs } from './listHomographs';
 import { listOmittedLinkingS } from './listOmittedLinkingS';
-import { isLoanword, listLoanwords, listModifiers, listNouns, listStems } from './listWords';
+import {
+  isLoanword,
+  listConstituents,
+  listLoanwords,
+  listModifiers,
+  listNouns,
+  listStems,
+} from './listWords';
 import { pronounceBySpelling } from './pronounceBySpelling';
 import type { Row } from './readRows';
 
@@ -38,14 +47,19 @@ export function buildExceptionTable(learnerRows: Row[], largeRows: Row[]): Excep
     labelBoundaries,
   );
   const wordExamples = [...examples, ...contractedExamples, ...listOmittedLinkingS(examples)];
-  const patterns = serializeRecords(learnPatterns(examples));
+  const constituents = serializeRecords(listConstituents(entries));
+  const predictors = {
+    patterns: serializeRecords(learnPatterns(examples)),
+    alternatives: serializeRecords(learnAlternatives(wordExamples, constituents)),
+    constituents,
+  };
   const lexicon = {
     stems: serializeRecords(listStems(entries)),
     modifiers: serializeRecords(listModifiers(entries)),
   };
   return {
-    patterns,
-    words: serializeRecords(listExceptionWords(wordExamples, patterns)),
+    ...predictors,
+    words: serializeRecords(listExceptionWords(wordExamples, predictors)),
     homographs: serializeRecords(listHomographs(examples, entries, lexicon)),
     ...lexicon,
     loanwords: serializeRecords(listLoanwords(entries)),

@@ -1,10 +1,9 @@
-import { findPattern, PATTERN_TEMPLATES } from '@ttobak/korean/src/exceptions/patterns';
-import type { SortedRecords } from '@ttobak/korean/src/exceptions/sortedRecords';
+import { REGULAR_CODE } from '@ttobak/korean/src/exceptions/exceptionTable';
+import { PATTERN_TEMPLATES } from '@ttobak/korean/src/exceptions/patterns';
 import { groupBy, maxBy, sumBy, uniq } from 'es-toolkit';
 
 import { RARE_RANK } from './headwords';
 import type { Example } from './labelBoundaries';
-import { listWordCorrections } from './listWordCorrections';
 
 interface Prediction {
   example: Example;
@@ -17,7 +16,6 @@ interface Prediction {
  */
 const MIN_GENERAL_GAIN = 2;
 const LEARNER_WORD_WEIGHT = 2;
-const REGULAR_CODE = 'r';
 
 function sumCorrectWeight(predictions: Prediction[], replacementCodes?: string): number {
   return sumBy(predictions, ({ example, codes }) => {
@@ -50,16 +48,4 @@ export function learnPatterns(examples: Example[]): Map<string, string> {
     }
   }
   return patterns;
-}
-
-/** The words of `examples` that `patterns` mispredicts. */
-export function listExceptionWords(
-  examples: Example[],
-  patterns: SortedRecords,
-): Map<string, string> {
-  const corrections = listWordCorrections(
-    examples,
-    ({ boundary, codes }) => (findPattern(patterns, boundary) ?? REGULAR_CODE) !== codes,
-  );
-  return new Map(corrections.map(([key, { codes }]) => [key, codes]));
 }

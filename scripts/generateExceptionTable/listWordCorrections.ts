@@ -23,7 +23,8 @@ export function listWordCorrections<T extends Example>(
     const corrections = others
       .filter(({ codes, rank }) => codes !== first.codes && rank < RARE_RANK)
       .map((example): [string, T] => [getTokenKey(example.boundary), example]);
-    if (isMispredicted(first)) corrections.push([wordKey, first]);
+    const sharingExamples = [first, ...others.filter(({ codes }) => codes === first.codes)];
+    if (sharingExamples.some(isMispredicted)) corrections.push([wordKey, first]);
     return corrections;
   });
 }

@@ -1,8 +1,12 @@
 import { composeSyllable, decomposeSyllable } from '@ttobak/korean';
+import {
+  MAX_CONSTITUENT_LENGTH,
+  MIN_CONSTITUENT_LENGTH,
+} from '@ttobak/korean/src/boundaries/splitCompound';
 import { MODIFIER_CODES } from '@ttobak/korean/src/exceptions/exceptionTable';
 import { getModifierCode } from '@ttobak/korean/src/grammar/modifiers';
 
-import { getRank, indexRanks, isPredicate, RARE_RANK } from './headwords';
+import { getRank, indexRanks, isPredicate, RARE_RANK, UNRATED_RANK } from './headwords';
 import type { Row } from './readRows';
 
 /** Contractions of a pronoun and the object particle, which the dictionary does not list. */
@@ -66,6 +70,28 @@ function createKeySet(keys: string[]): Map<string, string> {
 export function listStems(entries: Row[]): Map<string, string> {
   const stems = entries.filter(isPredicate).map(({ text }) => text.slice(0, -1));
   return createKeySet(stems.filter((stem) => getLastFinal(stem) !== '' || stem.endsWith('기')));
+}
+
+/**
+ * The nouns that have a learner level or are loanwords, and the nouns that add one syllable to
+ * them. Without the second group, 사회성과 would be split into 사회 and 성과.
+ */
+export function listConstituents(entries: Row[]): Map<string, string> {
+  const nouns = entries.filter(
+    ({ partOfSpeech, text: { length } }) =>
+      partOfSpeech === '명사' &&
+      length >= MIN_CONSTITUENT_LENGTH &&
+      length <= MAX_CONSTITUENT_LENGTH,
+  );
+  const frequentNouns = new Set(
+    nouns
+      .filter((noun) => getRank(noun) < UNRATED_RANK || isLoanword(noun))
+      .map(({ text }) => text),
+  );
+  const derivedNouns = nouns
+    .map(({ text }) => text)
+    .filter((text) => frequentNouns.has(text.slice(0, -1)));
+  return createKeySet([...frequentNouns, ...derivedNouns]);
 }
 
 function selectModifierCode(modifierRank = RARE_RANK, otherRank = RARE_RANK): string {

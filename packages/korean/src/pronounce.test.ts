@@ -64,6 +64,11 @@ describe.each([
     '무료시식권>무료시식꿘, 김치보관법>김치보관뻡, 스마트폰의존증>스마트포늬존쯩',
   ],
   [
+    'unlisted compounds of listed nouns',
+    '가정법원>가정버붠, 가정법원에서>가정버붜네서, 서울지역>서울지역, 발음연습>바름년습, 열대물고기>열때물꼬기',
+  ],
+  ['inflected nouns that look like compounds', '사회성과>사회썽과, 가정법이다>가정뻐비다'],
+  [
     'inflected forms that contain a rare word',
     '침대가>침대가, 사람과>사람과, 물도>물도, 학생입니다>학쌩임니다, 생일>생일',
   ],

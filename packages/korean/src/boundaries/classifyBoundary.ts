@@ -1,9 +1,10 @@
 import { decodeKinds, type ExceptionTable } from '../exceptions/exceptionTable';
-import { findPattern, findWord } from '../exceptions/patterns';
+import { findWord } from '../exceptions/patterns';
 import { classifyInflection } from '../grammar/inflections';
 import type { WrittenSyllable } from '../parseSyllables';
 import type { BoundaryKind } from '../rules/types';
 import { classifySpace } from './classifySpace';
+import { predictCodes, predictCompoundCodes } from './predictCodes';
 import { createWordBoundary, type WordBoundary } from './wordBoundary';
 
 /** Verbs whose -ㄹ게 and -게 are spelled alike. An adjective (길게, 힘들게) has only -게. */
@@ -12,10 +13,14 @@ const PROMISE_FORM = /(?:[살걸열팔놀울빌]|만들|^들)게$/;
 /** Grammar precedes the patterns, so that 대가 [대까] does not capture 침대가. */
 function classifyWordBoundary(boundary: WordBoundary, table: ExceptionTable): BoundaryKind[] {
   const inflectionKinds = classifyInflection(boundary, table);
-  const codes = inflectionKinds
-    ? findWord(table.homographs, boundary)
-    : (findWord(table.words, boundary) ?? findPattern(table.patterns, boundary));
-  return codes ? decodeKinds(codes) : (inflectionKinds ?? ['regular']);
+  if (!inflectionKinds) {
+    return decodeKinds(findWord(table.words, boundary) ?? predictCodes(boundary, table));
+  }
+  const homographCodes = findWord(table.homographs, boundary);
+  if (homographCodes) return decodeKinds(homographCodes);
+  // What looks like a particle can be the end of a noun: 연구성과 is also 연구 and 성과.
+  const compoundCodes = inflectionKinds[0] === 'compound' && predictCompoundCodes(boundary, table);
+  return compoundCodes ? [...inflectionKinds, ...decodeKinds(compoundCodes)] : inflectionKinds;
 }
 
 /** At the end of a phrase, 살게 is the promise -ㄹ게 [살께] rather than the -게 of 살게 돼요. */

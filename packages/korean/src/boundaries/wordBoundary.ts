@@ -33,6 +33,10 @@ function isDecidedBySpelling(final: string, next: WrittenSyllable): boolean {
   return !(final === 'ㄴ' && initial === 'ㄹ');
 }
 
+function getRightPair(right: string): string {
+  return right[0] + (isInflection(right.slice(1)) ? '$' : right[1]);
+}
+
 /** Returns null where every word with these consonants is pronounced alike. */
 export function createWordBoundary(
   previous: WrittenSyllable,
@@ -42,6 +46,10 @@ export function createWordBoundary(
   const { token, indexInToken } = next;
   const left = token.slice(Math.max(0, indexInToken - MAX_CONTEXT_LENGTH), indexInToken);
   const right = token.slice(indexInToken, indexInToken + MAX_CONTEXT_LENGTH);
-  const rightPair = next.character + (isInflection(right.slice(1)) ? '$' : right[1]);
-  return { previous, next, left, right, rightPair };
+  return { previous, next, left, right, rightPair: getRightPair(right) };
+}
+
+/** `boundary` as it is in the shorter word `left` + `right`. */
+export function narrowBoundary(boundary: WordBoundary, left: string, right: string): WordBoundary {
+  return { ...boundary, left, right, rightPair: getRightPair(right) };
 }

@@ -5,7 +5,11 @@ import type { SortedRecords } from './sortedRecords';
 export interface ExceptionTable {
   /** A key from `PATTERN_TEMPLATES` to kind codes, the preferred kind first. */
   patterns: SortedRecords;
-  /** Words that `patterns` mispredicts, for `findWord`. */
+  /** A key from `getPreviousNounKey` or `getNextSyllableKey` to the codes of its frequent kinds. */
+  alternatives: SortedRecords;
+  /** The nouns that `splitCompound` can match, without values. */
+  constituents: SortedRecords;
+  /** Words that `predictCodes` mispredicts, for `findWord`. */
   words: SortedRecords;
   /** Words that grammar would misread as inflected forms (성과, 감기), for `findWord`. */
   homographs: SortedRecords;
@@ -18,6 +22,8 @@ export interface ExceptionTable {
   /** The nouns whose last syllable only looks like the particle 의 or the ending -고, without values. */
   nouns: SortedRecords;
 }
+
+export const REGULAR_CODE = 'r';
 
 export const KINDS_BY_CODE: Record<string, BoundaryKind> = {
   r: 'regular',

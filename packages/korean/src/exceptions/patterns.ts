@@ -49,12 +49,31 @@ export function findWord(records: SortedRecords, boundary: WordBoundary): string
   return tokenCodes ?? findValue(records, getWordKey(boundary));
 }
 
+/** Identifies the noun before the boundary by its last two syllables, with the onset after it. */
+export function getPreviousNounKey(boundary: WordBoundary): string {
+  return `${boundary.left.slice(-2)}|${getOnset(boundary)}`;
+}
+
+/** Identifies the noun after the boundary by its first two syllables, whatever word precedes it. */
+export function getNextNounKey(boundary: WordBoundary): string {
+  return `${getFinalClass(boundary)}|${boundary.rightPair}`;
+}
+
+/**
+ * Identifies the syllable after the boundary. It includes the finals ㄹ (article 26) and ㅅ (article
+ * 30), which tense by themselves. The rest share a key, so 커피값 varies like 기름값.
+ */
+export function getNextSyllableKey(boundary: WordBoundary): string {
+  const { final } = boundary.previous;
+  return `${final === 'ㄹ' || final === 'ㅅ' ? final : ''}|${getSuffixShape(boundary)}`;
+}
+
 /** The contexts that can decide a boundary, by precedence. The comments show the keys of 물방울. */
 export const PATTERN_TEMPLATES: ((boundary: WordBoundary) => string)[] = [
   // =물|방
   ({ left, next }) => `=${left.slice(-2)}|${next.character}`,
   // C|방울
-  (boundary) => `${getFinalClass(boundary)}|${boundary.rightPair}`,
+  getNextNounKey,
   // 1ㄹ|방울
   (boundary) => `${getLeftShape(boundary)}|${boundary.rightPair}`,
   // ^물|ㅂ

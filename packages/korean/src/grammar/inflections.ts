@@ -27,6 +27,8 @@ const AFTER_N_ENDING =
 /** The rest of an ending that starts with -(으)ㄹ, or a dependent noun typed without its space. */
 const AFTER_MODIFIER_ENDING =
   /^(?:[게걸지]요?$|지(?:라도|언정|[도는를])$|수록|세라$|진대$|밖에|듯|것|거(?:$|[야예에지죠니라란래고든면냐다잖였])|겁니|건[데가지]|수(?:[가도는]?$|[있없밖])|줄(?:$|[알아모몰]))/;
+/** -아 or -어 and the auxiliary verb 주다, which is not the noun 줄 of 빨랫줄: 알려줄. */
+const AUXILIARY_MODIFIER = /^[아어여해려겨켜쳐와워]줄$/;
 /** Forms of 가다, 주다, 쓰다 and 자다, which are more frequent than 갈다, 줄다, 쓸다 and 잘다. */
 const FREQUENT_MODIFIER = /(?:^[쓸잘]|[갈줄])$/;
 
@@ -63,6 +65,7 @@ function classifyEnding(boundary: WordBoundary, lexicon: Lexicon): BoundaryKind[
   const { left, right, previous, next } = boundary;
   if (next.initial === SILENT_INITIAL) return isVowelEnding(right) ? ['regular'] : null;
   if (previous.final === 'ㄹ') return classifyAfterLiquid(boundary, lexicon);
+  if (AUXILIARY_MODIFIER.test(previous.character + next.character)) return ['regular'];
   // Article 10, proviso.
   if (previous.character === '밟' && next.initial !== 'ㅎ') return ['bilabialCluster'];
   if (isConsonantEnding(right) && (previous.final === '' || isStem(lexicon, left))) {

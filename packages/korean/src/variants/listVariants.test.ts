@@ -34,6 +34,16 @@ describe.each([
 });
 
 test.each([
+  ['발음연습', '바름년습', '바르면습'],
+  ['테헤란로', '테헤란노', '테헤랄로'],
+  ['여름방학', '여름방학', '여름빵학'],
+  ['커피값', '커피갑', '커피깝'],
+  ['연구성과', '연구성과', '연구성꽈'],
+])('accepts the unlisted compound %s as [%s] and [%s]', (text, ...forms) => {
+  expect(Object.keys(listAcceptedForms(text))).toEqual(expect.arrayContaining(forms));
+});
+
+test.each([
   ['합니다', '합니다'],
   ['같이', '가티'],
   ['감기', '간기'],
@@ -46,6 +56,18 @@ test.each([
   ['최고', '최구'],
   ['다음 주제', '다음쭈제'],
   ['책을 사요', '채글싸요'],
+  ['여권', '여권'],
+  ['여권사진', '여권사진'],
+  ['물고기', '물고기'],
+  ['열대물고기', '열때물고기'],
+  ['발음', '발름'],
+  ['연락', '연낙'],
+  ['전화연락', '전화연낙'],
+  ['가정법', '가정법'],
+  ['가정법원', '가정뻐붠'],
+  ['어린이날도', '어린니날도'],
+  ['생산량', '생살량'],
+  ['말해줄', '말해쭐'],
 ])('does not accept %s as [%s]', (text, form) => {
   expect(listAcceptedForms(text)).not.toHaveProperty(form);
 });
