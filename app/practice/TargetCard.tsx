@@ -25,7 +25,7 @@ interface TargetCardProps {
 }
 
 export function TargetCard({ analysis, translations }: TargetCardProps): ReactNode {
-  const { text, pronunciation } = analysis;
+  const { text, reading, pronunciation } = analysis;
   const isRomanizationShown = usePreferences((preferences) => preferences.isRomanizationShown);
   const isCompact = useIsCompactScreen();
 
@@ -38,7 +38,10 @@ export function TargetCard({ analysis, translations }: TargetCardProps): ReactNo
           align="center"
           size={getFontSize(text.length) * (isCompact ? COMPACT_SCALE : 1)}
         />
-        {pronunciation !== text && <SpokenForm analysis={analysis} />}
+        {reading !== text && (
+          <KoreanText text={reading} variant="subtitle" size={18} align="center" />
+        )}
+        {pronunciation !== reading && <SpokenForm analysis={analysis} />}
         {isRomanizationShown && (
           <Text language="en" color="onSurfaceVariant" align="center">
             {romanizeText(text)}

@@ -7,6 +7,7 @@ import { PlaybackButtons } from '../../components/PlaybackButtons';
 import { Button, Row, Screen } from '../../components/ui';
 import { getFeedback, hasFailedBefore } from '../../domain/feedback';
 import { useTranslation } from '../../hooks/useAppearance';
+import { useIsCompactScreen } from '../../hooks/useIsCompactScreen';
 import type { ModelAudio } from '../../hooks/useModelAudio';
 import { AdviceCard } from './AdviceCard';
 import { ScoreCard } from './ScoreCard';
@@ -38,6 +39,14 @@ export function ResultView({
   const { t } = useTranslation();
   const analysis = useMemo(() => analyzeText(text), [text]);
   const feedback = getFeedback(analysis, score);
+  const isCompact = useIsCompactScreen();
+  const syllableCard = (
+    <SyllableCard
+      analysis={analysis}
+      score={score}
+      highlightedIndex={feedback.kind === 'sound' ? feedback.phoneme.syllableIndex : undefined}
+    />
+  );
 
   return (
     <Screen
@@ -56,11 +65,7 @@ export function ResultView({
       }
     >
       <ScoreCard score={score} previousTotal={previousTotal} />
-      <SyllableCard
-        analysis={analysis}
-        score={score}
-        highlightedIndex={feedback.kind === 'sound' ? feedback.phoneme.syllableIndex : undefined}
-      />
+      {!isCompact && syllableCard}
       {feedback.kind === 'sound' ? (
         <SoundFixCard
           feedback={feedback}
@@ -70,6 +75,8 @@ export function ResultView({
       ) : (
         <AdviceCard feedback={feedback} />
       )}
+      {/* On a short screen, the fix would otherwise be outside the viewport. */}
+      {isCompact && syllableCard}
       <PlaybackButtons text={text} audio={audio} />
     </Screen>
   );

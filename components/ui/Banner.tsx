@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { type ColorName, getOpaqueTint, getTint } from '../../constants/colors';
+import { type ColorName, getOpaqueTint } from '../../constants/colors';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../constants/layout';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useTheme } from '../../hooks/useAppearance';
@@ -29,7 +29,7 @@ export function Banner({
   const { colors } = useTheme();
   const tint = {
     backgroundColor: getOpaqueTint(colors, color),
-    borderColor: getTint(colors[color]),
+    borderColor: colors[color],
   };
   useAnnouncement(message);
   return (

@@ -104,6 +104,11 @@ describe('prompt', () => {
     expect(screen.getByText('합 → 함')).toBeOnTheScreen();
   });
 
+  test('shows how digits are read', async () => {
+    await openPractice('사과 3개');
+    expect(screen.getByLabelText('사과 세개')).toBeOnTheScreen();
+  });
+
   test('cached audio plays offline', async () => {
     const services = await openPractice();
     await setOnline(services, false);

@@ -75,7 +75,7 @@ function createUnconfirmedScore(text: string) {
 
 async function finishEarly(app) {
   await app.press('games.pause.finish');
-  await app.page.getByText(app.t('games.results.playAgain')).waitFor();
+  await app.page.getByRole('button', { name: app.t('games.results.playAgain') }).waitFor();
 }
 
 test('tab and camera prompt', async ({ app }) => {
@@ -191,6 +191,6 @@ test('tongue twister', async ({ app }) => {
   await app.capture('game-twister-miss');
   await answerWith(app, createAttemptScore);
   await app.capture('game-twister-passed');
-  await app.page.getByText(app.t('games.results.playAgain')).waitFor();
+  await app.page.getByRole('button', { name: app.t('games.results.playAgain') }).waitFor();
   await app.capture('game-twister-results');
 });
