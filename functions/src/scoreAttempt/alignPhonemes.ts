@@ -4,16 +4,19 @@ import { getPhoneticDistance, isSameSound } from './phoneticDistance';
 import type { RecognizedPhoneme } from './pronounceTranscript';
 import type { Replacement } from './replacements';
 
-const GAP_COST = 10;
+// Costs are small integers, which V8 passes to a function without allocating.
+const GAP_COST = 20;
 /** Below `GAP_COST`, so that the phonemes of a partly read text stay with the words that were read. */
-const UNREAD_WORD_GAP_COST = 8;
+const UNREAD_WORD_GAP_COST = 16;
 /** Above `GAP_COST`, so that in 무루 운전 the extra ㅜ is the one added to 물. */
-const EXTRA_WORD_GAP_COST = 10.5;
-const SUBSTITUTION_COST_BY_DISTANCE = [0, 4, 6, 8];
+const EXTRA_WORD_GAP_COST = 21;
+const SUBSTITUTION_COST_BY_DISTANCE = [0, 8, 12, 16];
 /** For a final paired with an initial. Above a near substitution, so 학교 as 하교 lacks the final. */
-const POSITION_COST = 5;
+const POSITION_COST = 10;
 /** Above zero, so that the standard form wins a tie. */
-const VARIANT_COST = 0.5;
+const VARIANT_COST = 1;
+/** Above two gaps, so that a vowel is never paired with a consonant. */
+const VOWEL_FOR_CONSONANT_COST = 1000;
 
 export interface AlignedPhoneme {
   /** The recognized counterpart; `variant` within an accepted variant; `omitted` without either. */
@@ -36,7 +39,9 @@ interface PathTable {
 }
 
 function getPairCost(expected: Phoneme, recognized: RecognizedPhoneme): number {
-  if ((expected.position === 'medial') !== (recognized.position === 'medial')) return Infinity;
+  if ((expected.position === 'medial') !== (recognized.position === 'medial')) {
+    return VOWEL_FOR_CONSONANT_COST;
+  }
   const cost = SUBSTITUTION_COST_BY_DISTANCE[getPhoneticDistance(expected.jamo, recognized.jamo)];
   return expected.position === recognized.position ? cost : cost + POSITION_COST;
 }
