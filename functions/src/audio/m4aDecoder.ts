@@ -25,7 +25,13 @@ async function readDurationMs(track: InputAudioTrack): Promise<number> {
 async function readFrames(track: InputAudioTrack, frameMs: number): Promise<Uint8Array[]> {
   const maxFrameCount = MAX_AUDIO_MS / frameMs + MAX_PADDING_FRAME_COUNT;
   const frames: Uint8Array[] = [];
-  for await (const packet of new EncodedPacketSink(track).packets()) {
+  // `sink.packets()` allocates a queue and several promises for each frame.
+  const sink = new EncodedPacketSink(track);
+  for (
+    let packet = await sink.getFirstPacket();
+    packet;
+    packet = await sink.getNextPacket(packet)
+  ) {
     frames.push(packet.data);
     if (frames.length > maxFrameCount)
       throw createAudioError(`at most ${MAX_AUDIO_MS} ms of audio`);

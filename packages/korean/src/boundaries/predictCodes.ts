@@ -8,7 +8,7 @@ import {
 } from '../exceptions/patterns';
 import { findValue, hasKey, type SortedRecords } from '../exceptions/sortedRecords';
 import { canTakeInsertedN } from '../rules/assimilation';
-import { splitCompound } from './splitCompound';
+import { MIN_CONSTITUENT_LENGTH, splitCompound } from './splitCompound';
 import { narrowBoundary, type WordBoundary } from './wordBoundary';
 
 export type PredictionTable = Pick<
@@ -69,12 +69,13 @@ export function isPossibleJunction(
 
 function predictPatternCodes(boundary: WordBoundary, table: PredictionTable): string {
   const codes = findPattern(table.patterns, boundary) ?? REGULAR_CODE;
-  if (!isPossibleJunction(boundary, table.constituents)) return codes;
-  return mergeCodes(
-    codes,
-    findValue(table.alternatives, getPreviousNounKey(boundary)),
-    findValue(table.alternatives, getNextSyllableKey(boundary)),
-  );
+  if (boundary.left.length < MIN_CONSTITUENT_LENGTH) return codes;
+  const alternativeCodes =
+    (findValue(table.alternatives, getPreviousNounKey(boundary)) ?? '') +
+    (findValue(table.alternatives, getNextSyllableKey(boundary)) ?? '');
+  const hasAlternatives =
+    alternativeCodes !== '' && isPossibleJunction(boundary, table.constituents);
+  return hasAlternatives ? mergeCodes(codes, alternativeCodes) : codes;
 }
 
 /** The kind codes of a boundary in a word that `table.words` lacks, the preferred one first. */
