@@ -25,3 +25,15 @@ test('home with the challenge done and the microphone denied', async ({ app }) =
   await app.scrollBy(2000);
   await app.capture('home-challenge-done');
 });
+
+test('launch with unreadable storage', async ({ app }) => {
+  await app.page.addInitScript(() => {
+    const { getItem } = Storage.prototype;
+    Storage.prototype.getItem = function (key) {
+      if (key.startsWith('ttobak/')) throw new Error(`Cannot read key "${key}"`);
+      return getItem.call(this, key);
+    };
+  });
+  await app.open();
+  await app.capture('launch-failure');
+});
