@@ -14,6 +14,8 @@ import { ScoreCard } from './ScoreCard';
 import { SoundFixCard } from './SoundFixCard';
 import { SyllableCard } from './SyllableCard';
 
+const MAX_LEADING_SYLLABLE_COUNT = 14;
+
 interface ResultViewProps {
   header: ReactNode;
   text: string;
@@ -39,7 +41,8 @@ export function ResultView({
   const { t } = useTranslation();
   const analysis = useMemo(() => analyzeText(text), [text]);
   const feedback = getFeedback(analysis, score);
-  const isCompact = useIsCompactScreen();
+  // The syllables would otherwise push the fix out of the viewport.
+  const isFixFirst = useIsCompactScreen() || analysis.syllables.length > MAX_LEADING_SYLLABLE_COUNT;
   const syllableCard = (
     <SyllableCard
       analysis={analysis}
@@ -65,7 +68,7 @@ export function ResultView({
       }
     >
       <ScoreCard score={score} previousTotal={previousTotal} />
-      {!isCompact && syllableCard}
+      {!isFixFirst && syllableCard}
       {feedback.kind === 'sound' ? (
         <SoundFixCard
           feedback={feedback}
@@ -75,8 +78,7 @@ export function ResultView({
       ) : (
         <AdviceCard feedback={feedback} />
       )}
-      {/* On a short screen, the fix would otherwise be outside the viewport. */}
-      {isCompact && syllableCard}
+      {isFixFirst && syllableCard}
       <PlaybackButtons text={text} audio={audio} />
     </Screen>
   );
