@@ -5,7 +5,7 @@ import { THEMES } from '../../constants/colors';
 import { ApiError } from '../../services/ApiError';
 import {
   advanceTime,
-  press,
+  pressControl,
   renderApp,
   setAppActive,
   setOnline,
@@ -13,25 +13,25 @@ import {
 
 async function openSignedInSettings() {
   const services = await renderApp({ isSignedIn: true });
-  await press('Settings');
+  await pressControl('Settings');
   return services;
 }
 
 async function openPaywall(billingMode = 'success') {
   const services = await openSignedInSettings();
   services.billing.setMode(billingMode);
-  await press(/Ttobak Plus/);
+  await pressControl(/Ttobak Plus/);
   return services;
 }
 
 test('a guest signs in first and is led back to the plans', async () => {
   await renderApp();
-  await press('Settings');
-  await press(/Ttobak Plus/);
+  await pressControl('Settings');
+  await pressControl(/Ttobak Plus/);
   expect(screen.getByText('Sign in to get Plus')).toBeOnTheScreen();
 
-  await press('Continue with Google');
-  await press('Continue to Plus');
+  await pressControl('Continue with Google');
+  await pressControl('Continue to Plus');
 
   expect(screen.getByRole('button', { name: /^Subscribe/ })).toBeEnabled();
 });
@@ -46,7 +46,7 @@ describe('plans', () => {
   test('are loading until an unresponsive store times out', async () => {
     const services = await openSignedInSettings();
     jest.spyOn(services.billing, 'getStatus').mockReturnValue(Promise.withResolvers().promise);
-    await press(/Ttobak Plus/);
+    await pressControl(/Ttobak Plus/);
     expect(screen.getByText('Getting prices from the store…')).toBeOnTheScreen();
     await advanceTime(20_000);
     expect(screen.getByText("Plus isn't available right now")).toBeOnTheScreen();
@@ -55,7 +55,7 @@ describe('plans', () => {
   test('load on Retry after billing was unavailable', async () => {
     const services = await openPaywall('unavailable');
     services.billing.setMode('success');
-    await press('Retry');
+    await pressControl('Retry');
     expect(screen.getByText('$29.99 a year')).toBeOnTheScreen();
   });
 
@@ -69,8 +69,8 @@ describe('plans', () => {
 describe('a purchase', () => {
   test('activates the selected plan and shows its expiry', async () => {
     await openPaywall();
-    await press(/Monthly/, 'radio');
-    await press('Subscribe for $3.99 a month');
+    await pressControl(/Monthly/, 'radio');
+    await pressControl('Subscribe for $3.99 a month');
     expect(screen.getByText('Monthly')).toBeOnTheScreen();
     expect(screen.getByText('Paid until February 3, 2027')).toBeOnTheScreen();
   });
@@ -78,7 +78,7 @@ describe('a purchase', () => {
   test('disables both buttons while the store responds', async () => {
     const services = await openPaywall();
     jest.spyOn(services.billing, 'purchase').mockReturnValue(Promise.withResolvers().promise);
-    await press(/^Subscribe/);
+    await pressControl(/^Subscribe/);
     expect(screen.getByRole('button', { name: /^Subscribe/ })).toBeDisabled();
     expect(screen.getByRole('button', { name: 'Restore purchase' })).toBeDisabled();
   });
@@ -89,7 +89,7 @@ describe('a purchase', () => {
     ['failure', "We couldn't complete that"],
   ])('in billing mode %s shows "%s" and grants nothing', async (billingMode, expectedMessage) => {
     await openPaywall(billingMode);
-    await press(/^Subscribe/);
+    await pressControl(/^Subscribe/);
     expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
     expect(screen.queryByText('Active')).not.toBeOnTheScreen();
   });
@@ -97,7 +97,7 @@ describe('a purchase', () => {
   test('that is bound to another account says so', async () => {
     const services = await openPaywall();
     jest.spyOn(services.api, 'verifyPurchase').mockRejectedValue(new ApiError('alreadyExists'));
-    await press(/^Subscribe/);
+    await pressControl(/^Subscribe/);
     expect(screen.getByText('This purchase belongs to another account')).toBeOnTheScreen();
   });
 });
@@ -106,14 +106,14 @@ describe('Restore purchase', () => {
   test('activates an earlier purchase', async () => {
     const services = await openPaywall();
     await services.billing.purchase('ttobak_plus_yearly');
-    await press('Restore purchase');
+    await pressControl('Restore purchase');
     expect(screen.getByText('Your purchase was restored')).toBeOnTheScreen();
     expect(screen.getByText('Active')).toBeOnTheScreen();
   });
 
   test('says when there is none', async () => {
     await openPaywall();
-    await press('Restore purchase');
+    await pressControl('Restore purchase');
     expect(screen.getByText('Nothing to restore')).toBeOnTheScreen();
   });
 });
@@ -122,31 +122,31 @@ test("Manage subscription opens the platform's store", async () => {
   const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
   const expectedHost = Platform.select({ ios: 'apps.apple.com', android: 'play.google.com' });
   await openPaywall();
-  await press(/^Subscribe/);
-  await press('Manage subscription');
+  await pressControl(/^Subscribe/);
+  await pressControl('Manage subscription');
   expect(openUrl).toHaveBeenCalledWith(expect.stringContaining(expectedHost));
 });
 
 describe('a Plus theme', () => {
   async function subscribeAndSelectGreen() {
     const services = await openPaywall();
-    await press(/^Subscribe/);
-    await press('Back');
-    await press(/Theme/);
-    await press('Green', 'radio');
+    await pressControl(/^Subscribe/);
+    await pressControl('Back');
+    await pressControl(/Theme/);
+    await pressControl('Green', 'radio');
     return services;
   }
 
   test('opens the paywall without a subscription', async () => {
     await openSignedInSettings();
-    await press(/Theme/);
-    await press('Green, needs Ttobak Plus', 'radio');
+    await pressControl(/Theme/);
+    await pressControl('Green, needs Ttobak Plus', 'radio');
     expect(screen.getByRole('button', { name: /^Subscribe/ })).toBeOnTheScreen();
   });
 
   test('applies for a subscriber', async () => {
     await subscribeAndSelectGreen();
-    await press('Close');
+    await pressControl('Close');
     expect(screen.getByText('Settings')).toHaveStyle({ color: THEMES.green.colors.onSurface });
   });
 

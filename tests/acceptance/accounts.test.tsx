@@ -2,7 +2,13 @@ import { screen } from '@testing-library/react-native';
 
 import { ApiError } from '../../services/ApiError';
 import { createAttemptScore, TEST_USER } from '../support/fakeServices';
-import { advanceTime, press, recordSpeech, renderApp, submitSearch } from '../support/renderApp';
+import {
+  advanceTime,
+  pressControl,
+  recordSpeech,
+  renderApp,
+  submitSearch,
+} from '../support/renderApp';
 
 const OTHER_USER = { uid: 'other-user', email: 'other@example.com', displayName: null };
 
@@ -10,30 +16,30 @@ const OTHER_USER = { uid: 'other-user', email: 'other@example.com', displayName:
 async function practiseText(text: string) {
   await submitSearch(text);
   await recordSpeech();
-  await press('Next');
+  await pressControl('Next');
 }
 
 async function signOut() {
-  await press('Settings');
-  await press(/Sign out/);
-  await press('Yes, sign out');
+  await pressControl('Settings');
+  await pressControl(/Sign out/);
+  await pressControl('Yes, sign out');
 }
 
 async function deleteData() {
-  await press('Settings');
-  await press(/Delete my data/);
-  await press('Delete everything');
+  await pressControl('Settings');
+  await pressControl(/Delete my data/);
+  await pressControl('Delete everything');
 }
 
 async function deleteAccount() {
-  await press('Settings');
-  await press(/Delete account/);
-  await press('Delete permanently');
+  await pressControl('Settings');
+  await pressControl(/Delete account/);
+  await pressControl('Delete permanently');
 }
 
 async function completeOnboarding() {
-  await press('Continue');
-  await press('Start practising');
+  await pressControl('Continue');
+  await pressControl('Start practising');
 }
 
 /** Advances the fake timers past the toasts that precede this one. */
@@ -64,17 +70,17 @@ describe('accounts', () => {
   test('a guest who signs in to a new account keeps the progress', async () => {
     await renderApp();
     await practiseText('사과');
-    await press('Settings');
-    await press('Continue with Google');
+    await pressControl('Settings');
+    await pressControl('Continue with Google');
     expectXp(9);
   });
 
   test("a failed transfer of the guest's progress is reported and loses nothing", async () => {
     const services = await renderApp();
     await practiseText('사과');
-    await press('Settings');
+    await pressControl('Settings');
     jest.spyOn(services.storage, 'setItem').mockRejectedValueOnce(new Error('Disk full'));
-    await press('Continue with Google');
+    await pressControl('Continue with Google');
     expect(await findQueuedToast("We couldn't sign you in")).toBeOnTheScreen();
     expectXp(9);
   });
@@ -88,7 +94,7 @@ describe('accounts', () => {
     ];
     async function openProfile(user) {
       services.auth.nextSignInResult = user;
-      await press(user ? 'Continue with Google' : 'Continue as guest');
+      await pressControl(user ? 'Continue with Google' : 'Continue as guest');
     }
     for (const { user, text } of profiles) {
       await openProfile(user);
@@ -108,7 +114,7 @@ describe('accounts', () => {
   });
 
   test.each([
-    ['sign-out', signOut, () => press('Continue with Google')],
+    ['sign-out', signOut, () => pressControl('Continue with Google')],
     ['deletion', deleteData, completeOnboarding],
   ])('a score that arrives after %s is dropped', async (_event, closeProfile, reopenProfile) => {
     const services = await renderApp({ isSignedIn: true });
@@ -116,7 +122,7 @@ describe('accounts', () => {
     const scoreAttempt = jest.spyOn(services.api, 'scoreAttempt').mockReturnValue(response.promise);
     await submitSearch('사과');
     await recordSpeech();
-    await press('Close');
+    await pressControl('Close');
     await closeProfile();
     await reopenProfile();
     const expectedItems = new Map(services.storage.items);
@@ -134,10 +140,10 @@ describe('deletion', () => {
   test('cancelling the confirmation deletes nothing', async () => {
     await renderApp();
     await practiseText('사과');
-    await press('Settings');
-    await press(/Delete my data/);
-    await press('Cancel');
-    await press('Back');
+    await pressControl('Settings');
+    await pressControl(/Delete my data/);
+    await pressControl('Cancel');
+    await pressControl('Back');
     expectXp(9);
   });
 
@@ -173,7 +179,7 @@ describe('deletion', () => {
     jest.spyOn(services.api, 'deleteAccount').mockRejectedValue(new ApiError('unavailable'));
     await deleteAccount();
     expect(await findQueuedToast(/couldn't delete your account/)).toBeOnTheScreen();
-    await press('Back');
+    await pressControl('Back');
     expectXp(9);
   });
 });

@@ -2,21 +2,27 @@ import { screen } from '@testing-library/react-native';
 
 import { createAttemptScore } from '../support/fakeServices';
 import { addStreak, repeatAction, saveAttempt, saveTotal } from '../support/history';
-import { listLabels, press, recordSpeech, renderApp, submitSearch } from '../support/renderApp';
+import {
+  listLabels,
+  pressControl,
+  recordSpeech,
+  renderApp,
+  submitSearch,
+} from '../support/renderApp';
 
 // The clock starts at noon on Monday 4 January 2027, and each recording totals 92.
 
 function recordItems(itemCount: number) {
   return repeatAction(itemCount, async () => {
     await recordSpeech();
-    await press('Next');
+    await pressControl('Next');
   });
 }
 
 async function completeChallenge() {
-  await press(/^Today's challenge/);
+  await pressControl(/^Today's challenge/);
   await recordItems(5);
-  await press('Done');
+  await pressControl('Done');
 }
 
 describe('Home', () => {
@@ -54,9 +60,9 @@ describe('Home', () => {
     });
     expect(screen.getByText('Practise 1 more sentence to unlock diagnosis')).toBeOnTheScreen();
 
-    await press(/^Today's challenge/);
+    await pressControl(/^Today's challenge/);
     await recordSpeech();
-    await press('Close');
+    await pressControl('Close');
 
     expect(listLabels(/average score/)).toEqual([
       expect.stringContaining('Tense consonants'),
@@ -68,7 +74,7 @@ describe('Home', () => {
   test('a challenge resumes at its next sentence after a restart', async () => {
     await renderApp({ addHistory: ({ learner }) => learner.practiseChallenge(2) });
 
-    await press("Today's challenge, 2 of 5");
+    await pressControl("Today's challenge, 2 of 5");
     expect(screen.getByText('3 / 5')).toBeOnTheScreen();
 
     await recordItems(3);
@@ -106,17 +112,17 @@ describe('Home', () => {
 describe('WeeklyPlan', () => {
   async function openPlan(addHistory) {
     await renderApp({ addHistory });
-    await press('Progress', 'tab');
-    await press(/This week's plan/);
+    await pressControl('Progress', 'tab');
+    await pressControl(/This week's plan/);
   }
 
   test('finishing the first step unlocks only the second', async () => {
     await openPlan(({ learner }) => learner.practisePlanStep(4));
     expect(screen.queryByRole('button', { name: /^Track sentences/ })).not.toBeOnTheScreen();
 
-    await press('Continue step 1');
+    await pressControl('Continue step 1');
     await recordItems(1);
-    await press('Done');
+    await pressControl('Done');
 
     expect(screen.getByRole('button', { name: /^Track sentences, 0 of 5/ })).toBeOnTheScreen();
     expect(screen.getByText('Opens after step 2')).toBeOnTheScreen();
@@ -128,7 +134,7 @@ describe('WeeklyPlan', () => {
   ])('with the %s fixture, the patterns are labelled %s', async (fixture, expectedLabel) => {
     await renderApp({ fixture });
 
-    await press(/This week/);
+    await pressControl(/This week/);
 
     expect(screen.getByText(expectedLabel)).toBeOnTheScreen();
   });
@@ -139,9 +145,9 @@ describe('WeeklyPlan', () => {
       await repeatAction(2, () => tools.learner.practisePlanStep());
     });
 
-    await press(/^Re-check, 0 of 5/);
+    await pressControl(/^Re-check, 0 of 5/);
     await recordSpeech();
-    await press('Close');
+    await pressControl('Close');
 
     expect(screen.getByLabelText('물 주세요, before: 30, after: 92')).toBeOnTheScreen();
   });

@@ -12,7 +12,7 @@ import {
 } from '../support/games';
 import {
   advanceTime,
-  press,
+  pressControl,
   recordSpeech,
   setAppActive,
   startRecording,
@@ -45,7 +45,7 @@ test('check 11: with the camera denied, the AR game shows a prompt that opens Se
   const services = await renderAppWithCameraDenied();
 
   await openGame('AR challenge');
-  await press('Settings');
+  await pressControl('Settings');
 
   expect(screen.getByRole('heading', { name: 'The camera is off' })).toBeOnTheScreen();
   expect(services.permissions.openSettingsCount).toBe(1);
@@ -54,8 +54,8 @@ test('check 11: with the camera denied, the AR game shows a prompt that opens Se
 test('with the camera denied, the AR tile links to Settings', async () => {
   const services = await renderAppWithCameraDenied();
 
-  await press('Games', 'tab');
-  await press('Settings', 'link');
+  await pressControl('Games', 'tab');
+  await pressControl('Settings', 'link');
 
   expect(screen.getByText('The camera is off')).toBeOnTheScreen();
   expect(services.permissions.openSettingsCount).toBe(1);
@@ -160,7 +160,7 @@ test('the card game accepts no answer until its word has played', async () => {
   expect(screen.getByLabelText('Record')).toBeDisabled();
 
   speak.mockRestore();
-  await press('Normal');
+  await pressControl('Normal');
 
   expect(screen.getByLabelText('Record')).toBeEnabled();
 });
@@ -172,7 +172,7 @@ test('a missed word on the results screen opens Practice', async () => {
   await recordRepeatedly(3);
   await waitForResults();
 
-  await press(`Practise ${missedText}`);
+  await pressControl(`Practise ${missedText}`);
 
   expect(screen.getByText('Hold and speak')).toBeOnTheScreen();
   expect(screen.getByLabelText(missedText)).toBeOnTheScreen();
@@ -184,7 +184,7 @@ test('playing again starts a new round without the introduction', async () => {
   await recordRepeatedly(3);
   await waitForResults();
 
-  await press('Play again');
+  await pressControl('Play again');
 
   expect(screen.getByLabelText('3 lives left')).toBeOnTheScreen();
 });
@@ -193,11 +193,11 @@ test('the tile shows the personal best after a round', async () => {
   await renderGamesApp();
   await startGame('AR challenge');
   await recordRepeatedly(2);
-  await press('Pause');
-  await press('Finish and keep my score');
+  await pressControl('Pause');
+  await pressControl('Finish and keep my score');
   await waitForResults();
 
-  await press('Done');
+  await pressControl('Done');
 
   expect(screen.getByText('Best 180')).toBeOnTheScreen();
 });

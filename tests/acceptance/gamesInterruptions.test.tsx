@@ -17,7 +17,7 @@ import {
 import { prepareProfile } from '../support/profiles';
 import {
   advanceTime,
-  press,
+  pressControl,
   recordSpeech,
   setAppActive,
   setOnline,
@@ -39,9 +39,9 @@ async function countPersistentTimers() {
 }
 
 async function leaveGame() {
-  await press('Pause');
-  await press('Leave game');
-  await press('Leave');
+  await pressControl('Pause');
+  await pressControl('Leave game');
+  await pressControl('Leave');
 }
 
 test('a miss shows its wrong sound briefly', async () => {
@@ -121,7 +121,7 @@ test('backgrounding pauses the clock until the learner resumes', async () => {
   await setAppActive(services, false);
   await setAppActive(services, true);
   await advanceTime(LONG_WAIT_MS);
-  await press('Resume');
+  await pressControl('Resume');
   await waitForCountdown();
 
   expect(screen.getByLabelText('Seconds left: 58')).toBeOnTheScreen();
@@ -135,7 +135,7 @@ test('going offline holds the game until the connection returns', async () => {
   await advanceTime(LONG_WAIT_MS);
   expect(screen.getByText('Scoring needs a connection')).toBeOnTheScreen();
   await setOnline(services, true);
-  await press('Resume');
+  await pressControl('Resume');
 
   expect(screen.getByLabelText('3 lives left')).toBeOnTheScreen();
 });
@@ -146,7 +146,7 @@ test('with the microphone denied, a game offers Settings', async () => {
   await renderGamesApp({ services });
   await startGame('Card game');
 
-  await press('Settings');
+  await pressControl('Settings');
 
   expect(screen.getByRole('heading', { name: 'The microphone is off' })).toBeOnTheScreen();
   expect(services.permissions.openSettingsCount).toBe(1);
@@ -159,7 +159,7 @@ test('the score is kept when the quota is reached', async () => {
   services.api.scoreAttempt = () => Promise.reject(new ApiError('quotaExceeded'));
 
   await recordSpeech();
-  await press('Finish and keep my score');
+  await pressControl('Finish and keep my score');
   await waitForResults();
 
   expect(screen.getByLabelText('XP earned: +5')).toBeOnTheScreen();
@@ -169,9 +169,9 @@ test('declining to leave keeps the game paused', async () => {
   await renderGamesApp();
   await startGame('Jet shooter');
 
-  await press('Pause');
-  await press('Leave game');
-  await press('Stay');
+  await pressControl('Pause');
+  await pressControl('Leave game');
+  await pressControl('Stay');
 
   expect(screen.getByText('Paused')).toBeOnTheScreen();
 });
@@ -200,7 +200,7 @@ test.each(['AR challenge', 'Jet shooter', 'Card game', 'Speed round', 'Tongue tw
   'leaving %s mid-recording leaves no timer or recording',
   async (title) => {
     const { recorder } = await renderGamesApp();
-    await press('Games', 'tab');
+    await pressControl('Games', 'tab');
     const expectedTimerCount = await countPersistentTimers();
     await startGame(title);
     await startRecording();

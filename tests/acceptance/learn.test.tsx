@@ -6,7 +6,7 @@ import { getUnit } from '../../content/units';
 import { createAttemptScore } from '../support/fakeServices';
 import {
   advanceTime,
-  press,
+  pressControl,
   recordSpeech,
   renderApp,
   setOnline,
@@ -17,7 +17,7 @@ const DAY_1_ITEMS = getUnit('course-1').items;
 
 async function openLearn(profileOptions = {}) {
   const services = await renderApp(profileOptions);
-  await press('Learn', 'tab');
+  await pressControl('Learn', 'tab');
   return services;
 }
 
@@ -33,7 +33,7 @@ test('check 8: with course Day 5 done, the three themes are open', async () => {
 
   expect(screen.getByLabelText('K-drama, Theme 1, 25 items')).toBeOnTheScreen();
   expect(screen.getByLabelText('Cafe and restaurant, Theme 2, 25 items')).toBeOnTheScreen();
-  await press('Business, Theme 3, 25 items');
+  await pressControl('Business, Theme 3, 25 items');
   expect(screen.getByRole('button', { name: 'Start' })).toBeOnTheScreen();
 });
 
@@ -74,22 +74,22 @@ describe('locks', () => {
     ['Travel, Part 2, Opens in 7 days', /opens on Monday, January 11, 7 days after you started/],
   ])('"%s" explains what opens it', async (label, expectedExplanation) => {
     await openLearn();
-    await press(label);
+    await pressControl(label);
     expect(screen.getByText(expectedExplanation)).toBeOnTheScreen();
   });
 
   test('a locked unit shows its items without opening Practice', async () => {
     const [{ text }] = getUnit('course-2').items;
     await openLearn();
-    await press(/^Everyday expressions/);
+    await pressControl(/^Everyday expressions/);
     expect(screen.getByLabelText(text)).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: text })).not.toBeOnTheScreen();
   });
 
   test('a locked theme leads to the current course day', async () => {
     await openLearn();
-    await press(/^K-drama, Theme 1/);
-    await press('Go to Day 1');
+    await pressControl(/^K-drama, Theme 1/);
+    await pressControl('Go to Day 1');
     expect(screen.getByRole('heading', { name: 'Basic pronunciation' })).toBeOnTheScreen();
   });
 });
@@ -99,27 +99,27 @@ describe('unit', () => {
     const services = await renderApp({
       addHistory: ({ learner }) => learner.practiseUnit('course-1', doneCount),
     });
-    await press(/Basic pronunciation/);
+    await pressControl(/Basic pronunciation/);
     return services;
   }
 
   test('resumes at the first item without a score', async () => {
     await openDay1(4);
-    await press('Resume');
+    await pressControl('Resume');
     expect(screen.getByText(`5 / ${DAY_1_ITEMS.length}`)).toBeOnTheScreen();
   });
 
   test('an item opens Practice at that item', async () => {
     await openDay1(0);
-    await press(new RegExp(DAY_1_ITEMS[2].text));
+    await pressControl(new RegExp(DAY_1_ITEMS[2].text));
     expect(screen.getByText(`3 / ${DAY_1_ITEMS.length}`)).toBeOnTheScreen();
   });
 
   test('shows the best score on returning from Practice', async () => {
     await openDay1(0);
-    await press('Start');
+    await pressControl('Start');
     await recordSpeech();
-    await press('Close');
+    await pressControl('Close');
     expect(screen.getByRole('button', { name: new RegExp(DAY_1_ITEMS[0].text) })).toHaveTextContent(
       /Best92/,
     );
@@ -129,15 +129,15 @@ describe('unit', () => {
     const { api, audioCache } = await openDay1(0);
     // Low scores earn too little XP for a level-up dialog.
     api.scoreAttempt = async ({ text }) => createAttemptScore(text, 30, 30);
-    await press('Start');
+    await pressControl('Start');
 
     for (const nextItem of DAY_1_ITEMS.slice(1)) {
       expect(await audioCache.get(nextItem.text, 'female')).not.toBeNull();
       await recordSpeech();
-      await press('Next');
+      await pressControl('Next');
     }
     await recordSpeech();
-    await press('Next');
+    await pressControl('Next');
 
     expect(screen.getByText('Day 1 complete!')).toBeOnTheScreen();
   });
@@ -154,15 +154,15 @@ describe('unit', () => {
         await advanceDays(1);
       },
     });
-    await press(/^Basic pronunciation/);
-    await press('View');
+    await pressControl(/^Basic pronunciation/);
+    await pressControl('View');
     expect(screen.getByRole('heading', { name: 'Everyday expressions' })).toBeOnTheScreen();
   });
 
   test("a stage leads to each sound's page", async () => {
     await openLearn();
-    await press(/^Tense, Stage 3/);
-    await press('How to say ㄲ');
+    await pressControl(/^Tense, Stage 3/);
+    await pressControl('How to say ㄲ');
     expect(screen.getByLabelText('Mouth position for ㄲ')).toBeOnTheScreen();
   });
 });
@@ -181,28 +181,28 @@ describe('sound', () => {
 
   test('practising a sound counts towards its stage', async () => {
     await openLearn();
-    await press('Initial ㄸ');
-    await press('Practise');
+    await pressControl('Initial ㄸ');
+    await pressControl('Practise');
     await recordSpeech();
-    await press('Close');
-    await press('Back');
+    await pressControl('Close');
+    await pressControl('Back');
     expect(screen.getByLabelText('Tense, Stage 3, 1 of 30')).toBeOnTheScreen();
   });
 
   test('a sound outside the stages practises its example and minimal-pair words', async () => {
     await openLearn();
-    await press('Vowel ㅞ');
-    await press('Practise');
+    await pressControl('Vowel ㅞ');
+    await pressControl('Practise');
     expect(screen.getByLabelText('스웨터')).toBeOnTheScreen();
     await recordSpeech();
-    await press('Next');
+    await pressControl('Next');
     expect(screen.getByLabelText('궤')).toBeOnTheScreen();
   });
 
   test('offline, a lesson opens and uncached audio says why it cannot play', async () => {
     await setOnline(await renderApp(), false);
     await submitSearch('ㄸ');
-    await press('Normal');
+    await pressControl('Normal');
     expect(screen.getByText("This audio isn't saved yet. Connect to hear it.")).toBeOnTheScreen();
   });
 
@@ -211,7 +211,7 @@ describe('sound', () => {
     await services.audioCache.set('딸', 'female');
     await setOnline(services, false);
     await submitSearch('ㄸ');
-    await press('Slow');
+    await pressControl('Slow');
     expect(services.player.playedUris).toEqual(['file:///female/딸/slow.mp3']);
   });
 });

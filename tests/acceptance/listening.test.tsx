@@ -1,14 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
 import { ApiError } from '../../services/ApiError';
-import { press, renderApp, setOnline, submitSearch } from '../support/renderApp';
+import { pressControl, renderApp, setOnline, submitSearch } from '../support/renderApp';
 
 /** The only minimal pair of ㅞ. */
 const WORDS = ['게', '궤'];
 
 async function openDrill() {
   await submitSearch('ㅞ');
-  await press('Listening drill');
+  await pressControl('Listening drill');
 }
 
 async function renderDrill() {
@@ -28,8 +28,8 @@ function getChoices(services) {
 
 async function answerRounds(services, roundCount: number, choice = 'target') {
   for (let index = 0; index < roundCount; index += 1) {
-    await press(getChoices(services)[choice]);
-    await press('Next');
+    await pressControl(getChoices(services)[choice]);
+    await pressControl('Next');
   }
 }
 
@@ -45,7 +45,7 @@ test('plays each round automatically, in alternating voices', async () => {
 test('replays the same audio', async () => {
   const { player } = await renderDrill();
   const [firstUri] = player.playedUris;
-  await press('Play again');
+  await pressControl('Play again');
   expect(player.playedUris).toEqual([firstUri, firstUri]);
 });
 
@@ -58,16 +58,16 @@ test('the choices are disabled until the audio has loaded', async () => {
 
 test('a wrong answer names the word that was played', async () => {
   const { target, distractor } = getChoices(await renderDrill());
-  await press(distractor);
+  await pressControl(distractor);
   expect(screen.getByText(`Not quite. It was ${target}.`)).toBeOnTheScreen();
 });
 
 test("after a wrong answer, both words play in the round's voice", async () => {
   const services = await renderDrill();
   await answerRounds(services, 1);
-  await press(getChoices(services).distractor);
-  await press('Listen to 게');
-  await press('Listen to 궤');
+  await pressControl(getChoices(services).distractor);
+  await pressControl('Listen to 게');
+  await pressControl('Listen to 궤');
   expect(services.player.playedUris.slice(-2)).toEqual([
     'file:///male/게/normal.mp3',
     'file:///male/궤/normal.mp3',
@@ -83,7 +83,7 @@ test('ends after ten rounds with the number of correct answers', async () => {
 
 test('"Go again" starts a new drill', async () => {
   await answerRounds(await renderDrill(), 10);
-  await press('Go again');
+  await pressControl('Go again');
   expect(screen.getByText('1 / 10')).toBeOnTheScreen();
 });
 
@@ -113,6 +113,6 @@ test('offers Retry after a server error', async () => {
   const speakSpy = jest.spyOn(services.api, 'speak').mockRejectedValue(new ApiError('unavailable'));
   await openDrill();
   speakSpy.mockRestore();
-  await press('Retry');
+  await pressControl('Retry');
   expect(services.player.playedUris).toHaveLength(1);
 });

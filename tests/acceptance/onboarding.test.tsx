@@ -2,7 +2,13 @@ import { act, screen } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 
 import { createFakeServices, TEST_USER } from '../support/fakeServices';
-import { press, renderApp, setAppActive, setOnline, submitSearch } from '../support/renderApp';
+import {
+  pressControl,
+  renderApp,
+  setAppActive,
+  setOnline,
+  submitSearch,
+} from '../support/renderApp';
 
 function renderFreshInstall() {
   const services = createFakeServices();
@@ -12,23 +18,23 @@ function renderFreshInstall() {
 
 async function openMicrophoneStep() {
   const services = await renderFreshInstall();
-  await press('Continue as guest');
-  await press(/Tiếng Việt/, 'radio');
-  await press('Continue');
+  await pressControl('Continue as guest');
+  await pressControl(/Tiếng Việt/, 'radio');
+  await pressControl('Continue');
   return services;
 }
 
 async function denyMicrophone() {
   const services = await openMicrophoneStep();
   services.permissions.answers.microphone = 'denied';
-  await press('Continue');
+  await pressControl('Continue');
   return services;
 }
 
 test('check 1: a new guest who picks Vietnamese and grants the microphone starts on Day 1', async () => {
   const services = await openMicrophoneStep();
 
-  await press('Continue');
+  await pressControl('Continue');
 
   expect(services.permissions.statuses.microphone).toBe('granted');
   expect(screen.getByRole('button', { name: /Day 1/ })).toBeEnabled();
@@ -47,14 +53,14 @@ describe('sign-in', () => {
     ['Terms of use', 'Fair use'],
   ])('opens "%s" without a profile', async (link, expectedHeading) => {
     await renderFreshInstall();
-    await press(link);
+    await pressControl(link);
     expect(screen.getByRole('heading', { name: expectedHeading })).toBeOnTheScreen();
   });
 
   test('disables both buttons while Google responds', async () => {
     const services = await renderFreshInstall();
     jest.spyOn(services.auth, 'signInWithGoogle').mockReturnValue(Promise.withResolvers().promise);
-    await press('Continue with Google');
+    await pressControl('Continue with Google');
     expect(screen.getByRole('button', { name: 'Signing in…' })).toBeDisabled();
     expect(screen.getByRole('button', { name: 'Continue as guest' })).toBeDisabled();
   });
@@ -65,7 +71,7 @@ describe('sign-in', () => {
   ])('stays open with a message when %s', async (_outcome, signInResult, expectedMessage) => {
     const services = await renderFreshInstall();
     services.auth.nextSignInResult = signInResult;
-    await press('Continue with Google');
+    await pressControl('Continue with Google');
     expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Continue with Google' })).toBeEnabled();
   });
@@ -84,7 +90,7 @@ describe('sign-in', () => {
       voice: 'male',
       theme: 'dark',
     });
-    await press('Continue with Google');
+    await pressControl('Continue with Google');
     expect(screen.getByRole('radio', { name: /日本語/ })).toBeChecked();
   });
 });
@@ -92,8 +98,8 @@ describe('sign-in', () => {
 describe('onboarding', () => {
   test('sets the tip language and leaves the interface language', async () => {
     await openMicrophoneStep();
-    await press('Continue');
-    await press('Settings');
+    await pressControl('Continue');
+    await pressControl('Settings');
     expect(screen.getByRole('button', { name: /Tip language/ })).toHaveTextContent(/Tiếng Việt/);
     expect(screen.getByRole('button', { name: /App language/ })).toHaveTextContent(/English/);
   });
@@ -118,7 +124,7 @@ describe('onboarding', () => {
 describe('a denied microphone', () => {
   test('shows an explainer that opens Settings', async () => {
     const services = await denyMicrophone();
-    await press('Settings');
+    await pressControl('Settings');
     expect(screen.getByText('The microphone is off')).toBeOnTheScreen();
     expect(services.permissions.openSettingsCount).toBe(1);
   });
@@ -128,13 +134,13 @@ describe('a denied microphone', () => {
     await setAppActive(services, false);
     services.permissions.statuses.microphone = 'granted';
     await setAppActive(services, true);
-    await press('Start practising');
+    await pressControl('Start practising');
     expect(screen.getByText('Seedling')).toBeOnTheScreen();
   });
 
   test('can be skipped, which leaves recording disabled', async () => {
     await denyMicrophone();
-    await press('Continue without the microphone');
+    await pressControl('Continue without the microphone');
     await submitSearch('사과');
     expect(screen.getByLabelText('Record')).toBeDisabled();
   });

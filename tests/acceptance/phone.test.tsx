@@ -6,7 +6,7 @@ import * as feedback from '../../domain/feedback';
 import * as scoreHistory from '../../domain/scoreHistory';
 import {
   advanceTime,
-  press,
+  pressControl,
   recordSpeech,
   renderApp,
   setAppActive,
@@ -37,9 +37,9 @@ async function pressTwice(name: string | RegExp) {
 describe('a double tap', () => {
   test('opens one screen', async () => {
     await renderApp();
-    await press(/Basic pronunciation/);
+    await pressControl(/Basic pronunciation/);
     await pressTwice('Start');
-    await press('Close');
+    await pressControl('Close');
     expect(screen.getByRole('button', { name: 'Start' })).toBeOnTheScreen();
   });
 
@@ -48,9 +48,9 @@ describe('a double tap', () => {
     ['dialog', /Delete my data/, 'Cancel'],
   ])('opens one %s', async (_kind, row, closeLabel) => {
     await renderApp();
-    await press('Settings');
+    await pressControl('Settings');
     await pressTwice(row);
-    await press(closeLabel);
+    await pressControl(closeLabel);
     expect(screen.queryByLabelText('Dismiss')).not.toBeOnTheScreen();
   });
 });
@@ -58,7 +58,7 @@ describe('a double tap', () => {
 describe('a sheet', () => {
   async function dragSheet(distance: number) {
     await openResult();
-    await press('밥, score 90');
+    await pressControl('밥, score 90');
     const handle = screen.getByTestId('sheet-handle');
     await fireEvent(handle, 'responderGrant', { nativeEvent: { pageY: 300 } });
     await fireEvent(handle, 'responderRelease', { nativeEvent: { pageY: 300 + distance } });
@@ -76,7 +76,7 @@ describe('a sheet', () => {
 
   test("closes with Android's back button, which leaves the screen open", async () => {
     await openResult();
-    await press('밥, score 90');
+    await pressControl('밥, score 90');
     const [modal] = screen.container.queryAll(({ type }) => type === 'Modal');
     await fireEvent(modal, 'requestClose');
     expect(screen.queryByLabelText('Dismiss')).not.toBeOnTheScreen();
@@ -87,10 +87,10 @@ describe('a sheet', () => {
     const services = await renderApp({ isSignedIn: true });
     const deletion = Promise.withResolvers();
     services.api.deleteAccount = () => deletion.promise;
-    await press('Settings');
-    await press(/Delete account/);
-    await press('Delete permanently');
-    await press(/App language/);
+    await pressControl('Settings');
+    await pressControl(/Delete account/);
+    await pressControl('Delete permanently');
+    await pressControl(/App language/);
 
     deletion.resolve();
     await advanceTime(0);
@@ -109,12 +109,12 @@ describe('audio that is still loading', () => {
   }
 
   test.each([
-    ['another screen opens', () => press('Practise')],
+    ['another screen opens', () => pressControl('Practise')],
     ['the app goes to the background', (services) => setAppActive(services, false)],
   ])('does not play after %s', async (_event, interruptLoad) => {
     const services = await renderOnSlowNetwork();
     await submitSearch('ㅞ');
-    await press('Normal');
+    await pressControl('Normal');
     await interruptLoad(services);
     await advanceTime(5000);
     expect(services.player.playedUris).toEqual([]);
@@ -122,10 +122,10 @@ describe('audio that is still loading', () => {
 
   test('does not play over the next item', async () => {
     const { player } = await renderOnSlowNetwork();
-    await press(/^Today's challenge/);
+    await pressControl(/^Today's challenge/);
     await recordSpeech();
-    await press('Normal');
-    await press('Next');
+    await pressControl('Normal');
+    await pressControl('Next');
     await advanceTime(5000);
     expect(player.playedUris).toEqual([]);
   });
@@ -133,8 +133,8 @@ describe('audio that is still loading', () => {
   test('is replaced by a word that is tapped later', async () => {
     const { player } = await renderOnSlowNetwork();
     await submitSearch('ㅞ');
-    await press('Normal');
-    await press('Listen to 궤');
+    await pressControl('Normal');
+    await pressControl('Listen to 궤');
     await advanceTime(5000);
     expect(player.playedUris).toEqual(['file:///female/궤/normal.mp3']);
   });
@@ -157,14 +157,14 @@ describe('recording', () => {
 
   test('works again after a second Practice screen used the recorder', async () => {
     await openResult();
-    await press('밥, score 90');
-    await press('Practise ㅂ');
-    await press('Practise');
+    await pressControl('밥, score 90');
+    await pressControl('Practise ㅂ');
+    await pressControl('Practise');
     await recordSpeech();
-    await press('Close');
-    await press('Back');
+    await pressControl('Close');
+    await pressControl('Back');
 
-    await press('Retry');
+    await pressControl('Retry');
     await recordSpeech();
 
     expect(screen.getByLabelText('밥, score 90')).toBeOnTheScreen();
@@ -184,8 +184,8 @@ describe('recording', () => {
       },
     });
     await submitSearch('밥');
-    await press('Allow');
-    await press('Close');
+    await pressControl('Allow');
+    await pressControl('Close');
     expect(screen.queryByText('The microphone is off')).not.toBeOnTheScreen();
   });
 });
@@ -218,7 +218,7 @@ describe('a screen reader', () => {
 
   test("does not focus a lesson's text apart from its button", async () => {
     await renderApp();
-    await press(/Basic pronunciation/);
+    await pressControl(/Basic pronunciation/);
     expect(screen.getByLabelText(getUnit('course-1').items[0].text)).toHaveProp(
       'accessible',
       false,
@@ -235,8 +235,8 @@ test("Home's cards fit the window at the largest system font size", async () => 
 
 test('a hidden tab does not render after an attempt', async () => {
   await renderApp();
-  await press('Progress', 'tab');
-  await press('Home', 'tab');
+  await pressControl('Progress', 'tab');
+  await pressControl('Home', 'tab');
   const getScoreChart = jest.spyOn(scoreHistory, 'getScoreChart');
 
   await submitSearch('밥');
@@ -254,7 +254,7 @@ test('Retry after a rendering error opens Home with the progress kept', async ()
   getFeedback.mockRestore();
   logError.mockRestore();
 
-  await press('Retry');
+  await pressControl('Retry');
 
   expect(screen.getByText('9 / 100 XP')).toBeOnTheScreen();
 });

@@ -5,7 +5,7 @@ import { ApiError } from '../../services/ApiError';
 import { createAttemptScore } from '../support/fakeServices';
 import {
   advanceTime,
-  press,
+  pressControl,
   recordSpeech,
   renderApp,
   setAppActive,
@@ -19,8 +19,8 @@ test('check 2: a Korean search opens Practice, where Normal and Slow play', asyn
   const services = await renderApp();
 
   await submitSearch('물 좀 주세요');
-  await press('Normal');
-  await press('Slow');
+  await pressControl('Normal');
+  await pressControl('Slow');
 
   expect(screen.getByLabelText('물 좀 주세요')).toBeOnTheScreen();
   expect(services.player.playedUris).toEqual([
@@ -48,14 +48,14 @@ test('check 4: a recording gives four scores, a Vietnamese tip for a final, and 
   }
   expect(screen.getByText('+9 XP')).toBeOnTheScreen();
 
-  await press('밥, score 90');
-  await press('Final ㅂ, score 90', 'tab');
+  await pressControl('밥, score 90');
+  await pressControl('Final ㅂ, score 90', 'tab');
   expect(screen.getByText('[p̚]')).toBeOnTheScreen();
   expect(screen.getByText('Final')).toBeOnTheScreen();
   expect(screen.getByText(getSoundGuide('ㅂ', 'final').advice.vi.tip)).toBeOnTheScreen();
 
-  await press('Dismiss');
-  await press('Next');
+  await pressControl('Dismiss');
+  await pressControl('Next');
   expect(screen.getByText('9 / 100 XP')).toBeOnTheScreen();
 });
 
@@ -89,9 +89,9 @@ describe('search', () => {
 
   test('a recent search opens Practice again', async () => {
     await openPractice('사과');
-    await press('Close');
-    await press('Clear text');
-    await press('Recent search: 사과');
+    await pressControl('Close');
+    await pressControl('Clear text');
+    await pressControl('Recent search: 사과');
     expect(screen.getByLabelText('사과')).toBeOnTheScreen();
   });
 });
@@ -112,14 +112,14 @@ describe('prompt', () => {
   test('cached audio plays offline', async () => {
     const services = await openPractice();
     await setOnline(services, false);
-    await press('Normal');
+    await pressControl('Normal');
     expect(services.player.playedUris).toHaveLength(1);
   });
 
   test('uncached audio says why it cannot play offline', async () => {
     await setOnline(await renderApp(), false);
     await submitSearch('사과');
-    await press('Normal');
+    await pressControl('Normal');
     expect(screen.getByText("This audio isn't saved yet. Connect to hear it.")).toBeOnTheScreen();
   });
 
@@ -161,7 +161,7 @@ describe('recording', () => {
   test('closing Practice discards it', async () => {
     const services = await openPractice();
     await startRecording();
-    await press('Close');
+    await pressControl('Close');
     expect(services.recorder.isRecording).toBe(false);
   });
 
@@ -181,8 +181,8 @@ describe('recording', () => {
     services.api.scoreAttempt = scoreAttempt;
     await recordSpeech();
     expect(screen.getByText(message)).toBeOnTheScreen();
-    await press('Retry');
-    await press('Close');
+    await pressControl('Retry');
+    await pressControl('Close');
     expect(screen.getByText('0 / 100 XP')).toBeOnTheScreen();
   });
 });
@@ -207,7 +207,7 @@ describe('result', () => {
 
   test('gives a different cue after two failures', async () => {
     await recordLaxForTense();
-    await press('Retry');
+    await pressControl('Retry');
     await recordSpeech();
     expect(screen.getByText(alternativeCue)).toBeOnTheScreen();
   });
@@ -216,7 +216,7 @@ describe('result', () => {
     const services = await openPractice();
     await recordSpeech();
     services.api.scoreAttempt = async ({ text }) => createAttemptScore(text, 100);
-    await press('Retry');
+    await pressControl('Retry');
     await recordSpeech();
     expect(screen.getByText('Up 5 since your last try')).toBeOnTheScreen();
   });

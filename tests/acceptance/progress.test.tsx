@@ -4,14 +4,14 @@ import { FALLBACK_SENTENCES } from '../../content/challengeSentences';
 import { MINIMAL_PAIR_SETS } from '../../content/minimalPairs';
 import { getSoundGuide } from '../../content/sounds';
 import { addStreak, repeatAction, saveAttempt, saveTotal } from '../support/history';
-import { listLabels, press, recordSpeech, renderApp } from '../support/renderApp';
+import { listLabels, pressControl, recordSpeech, renderApp } from '../support/renderApp';
 import { createScoreWithError } from '../support/scores';
 
 // The clock starts at noon on Monday 4 January 2027.
 
 async function openProgress(addHistory?) {
   const services = await renderApp({ addHistory });
-  await press('Progress', 'tab');
+  await pressControl('Progress', 'tab');
   return services;
 }
 
@@ -27,7 +27,7 @@ describe('Progress', () => {
   test('the empty chart leads to Learn', async () => {
     await openProgress();
 
-    await press('Choose a lesson');
+    await pressControl('Choose a lesson');
 
     expect(screen.getByRole('tab', { name: 'Learn' })).toBeSelected();
   });
@@ -58,7 +58,7 @@ describe('Progress', () => {
   test('the level tile opens all eight levels, each with its state', async () => {
     await openProgress((tools) => repeatAction(12, () => saveTotal(tools, 100)));
 
-    await press('Level: 2');
+    await pressControl('Level: 2');
 
     expect(screen.getByText('180 XP to the next level')).toBeOnTheScreen();
     expect(listLabels(/Reached$/)).toEqual(['Seedling, Level 1 · 0 XP, Reached']);
@@ -77,7 +77,7 @@ describe('Attempts', () => {
   test("a bar opens that day's attempts, newest first", async () => {
     await openProgress(addAttempts);
 
-    await press('January 4, average score 70');
+    await pressControl('January 4, average score 70');
 
     expect(listLabels(/^12:00\sPM/)).toEqual([
       expect.stringContaining('밥 주세요, score 80'),
@@ -87,9 +87,9 @@ describe('Attempts', () => {
 
   test('an attempt expands to its four scores and its syllables', async () => {
     await openProgress(addAttempts);
-    await press("See each day's attempts");
+    await pressControl("See each day's attempts");
 
-    await press(/밥 주세요/);
+    await pressControl(/밥 주세요/);
 
     for (const label of ['Total: 80', 'Accuracy: 90', 'Fluency: 90', 'Completeness: 100']) {
       expect(screen.getByLabelText(label)).toBeOnTheScreen();
@@ -99,9 +99,9 @@ describe('Attempts', () => {
 
   test('paging to a day without practice shows the empty state', async () => {
     await openProgress(addAttempts);
-    await press("See each day's attempts");
+    await pressControl("See each day's attempts");
 
-    await press('Next day');
+    await pressControl('Next day');
 
     expect(screen.getByText('No practice on this day')).toBeOnTheScreen();
   });
@@ -109,10 +109,10 @@ describe('Attempts', () => {
   test('paging stops at the start date and at today', async () => {
     await openProgress(addAttempts);
 
-    await press("See each day's attempts");
+    await pressControl("See each day's attempts");
     expect(screen.getByLabelText('Previous day')).toBeDisabled();
 
-    await press('Next day');
+    await pressControl('Next day');
     expect(screen.getByLabelText('Next day')).toBeDisabled();
   });
 
@@ -120,7 +120,7 @@ describe('Attempts', () => {
     const { storage } = await openProgress(addAttempts);
     jest.spyOn(storage, 'getItem').mockReturnValueOnce(new Promise(() => undefined));
 
-    await press("See each day's attempts");
+    await pressControl("See each day's attempts");
 
     expect(screen.getByLabelText('Loading attempts')).toBeOnTheScreen();
   });
@@ -129,10 +129,10 @@ describe('Attempts', () => {
     const { storage } = await openProgress(addAttempts);
     jest.spyOn(storage, 'getItem').mockRejectedValueOnce(new Error('Read failed'));
 
-    await press("See each day's attempts");
+    await pressControl("See each day's attempts");
     expect(screen.getByText("We couldn't load this day")).toBeOnTheScreen();
 
-    await press('Retry');
+    await pressControl('Retry');
     expect(screen.getByText('2 attempts')).toBeOnTheScreen();
   });
 });
@@ -142,7 +142,7 @@ describe('Pattern', () => {
     const error = { jamo: 'ㄸ', errorType: 'substitution', recognizedJamo: 'ㄷ' };
     const score = createScoreWithError('딸기', error);
     await openProgress((tools) => repeatAction(3, () => saveAttempt(tools, '딸기', score)));
-    await press('Tense consonants, average score 24');
+    await pressControl('Tense consonants, average score 24');
   }
 
   test('a confusion shows with its count', async () => {
@@ -155,7 +155,7 @@ describe('Pattern', () => {
   test('a weak sound opens its lesson', async () => {
     await openTensePattern();
 
-    await press('Initial ㄸ, average score 24');
+    await pressControl('Initial ㄸ, average score 24');
 
     expect(screen.getByText(getSoundGuide('ㄸ', 'initial').advice.en.tip)).toBeOnTheScreen();
   });
@@ -164,12 +164,12 @@ describe('Pattern', () => {
     const findSentence = () =>
       FALLBACK_SENTENCES.tense.find(({ text }) => screen.queryByLabelText(text));
     await openTensePattern();
-    await press('Practise');
+    await pressControl('Practise');
     const attemptedSentence = findSentence();
     await recordSpeech();
-    await press('Close');
+    await pressControl('Close');
 
-    await press('Practise');
+    await pressControl('Practise');
 
     expect(findSentence().id).not.toBe(attemptedSentence.id);
   });
@@ -177,7 +177,7 @@ describe('Pattern', () => {
   test("the listening drill offers one of the pattern's minimal pairs", async () => {
     await openTensePattern();
 
-    await press('Listening drill');
+    await pressControl('Listening drill');
 
     const visibleSets = MINIMAL_PAIR_SETS.filter(({ words }) =>
       words.every(({ text }) => screen.queryByLabelText(text)),
@@ -188,7 +188,7 @@ describe('Pattern', () => {
   test('a graduated pattern shows its graduation date', async () => {
     await openProgress((tools) => repeatAction(20, () => saveAttempt(tools, '딸기')));
 
-    await press('Tense consonants, average score 90, graduated');
+    await pressControl('Tense consonants, average score 90, graduated');
 
     expect(screen.getByText('You reached the goal on January 4, 2027.')).toBeOnTheScreen();
   });
@@ -203,7 +203,7 @@ describe('Report', () => {
       await saveTotal(tools, 78);
       await tools.advanceDays(30 - secondAttemptDay);
     });
-    await press(/Your Day 30 report is ready/);
+    await pressControl(/Your Day 30 report is ready/);
     return services;
   }
 
@@ -225,7 +225,7 @@ describe('Report', () => {
     const { sharing } = await openReport();
     const shareViewAsImage = jest.spyOn(sharing, 'shareViewAsImage');
 
-    await press('Share as an image');
+    await pressControl('Share as an image');
 
     const [viewRef] = shareViewAsImage.mock.lastCall;
     expect(viewRef.current.props.collapsable).toBe(false);
@@ -235,7 +235,7 @@ describe('Report', () => {
     const { sharing } = await openReport();
     jest.spyOn(sharing, 'shareViewAsImage').mockRejectedValue(new Error('Capture failed'));
 
-    await press('Share as an image');
+    await pressControl('Share as an image');
 
     expect(screen.getByText("We couldn't share the image. Please try again.")).toBeOnTheScreen();
   });

@@ -4,48 +4,54 @@ import { CHALLENGE_SENTENCE_COUNT, LANGUAGES } from '@ttobak/api';
 import { THEMES } from '../../constants/colors';
 import { LEGAL_DOCUMENTS } from '../../legal/documents';
 import { createFakeServices } from '../support/fakeServices';
-import { press, recordSpeech, renderApp, setAppActive, submitSearch } from '../support/renderApp';
+import {
+  pressControl,
+  recordSpeech,
+  renderApp,
+  setAppActive,
+  submitSearch,
+} from '../support/renderApp';
 
 async function openSettings(options = {}) {
   const services = await renderApp(options);
-  await press('Settings');
+  await pressControl('Settings');
   return services;
 }
 
 describe('preferences', () => {
   test('the app language applies at once', async () => {
     await openSettings();
-    await press(/App language/);
-    await press(/한국어/, 'radio');
+    await pressControl(/App language/);
+    await pressControl(/한국어/, 'radio');
     expect(screen.getByRole('heading', { name: '설정' })).toBeOnTheScreen();
   });
 
   test('selecting a voice plays its preview', async () => {
     const services = await openSettings();
-    await press(/Voice/);
-    await press(/Male/, 'radio');
+    await pressControl(/Voice/);
+    await pressControl(/Male/, 'radio');
     expect(screen.getByRole('radio', { name: /Male/ })).toBeChecked();
     expect(services.player.playedUris).toEqual([expect.stringContaining('/male/')]);
   });
 
   test('a free theme applies at once', async () => {
     await openSettings();
-    await press(/Theme/);
-    await press('Dark', 'radio');
-    await press('Close');
+    await pressControl(/Theme/);
+    await pressControl('Dark', 'radio');
+    await pressControl('Close');
     expect(screen.getByText('Settings')).toHaveStyle({ color: THEMES.dark.colors.onSurface });
   });
 
   test('the large text size enlarges text', async () => {
     await openSettings();
-    await press('Large', 'radio');
+    await pressControl('Large', 'radio');
     expect(screen.getByText('Settings')).toHaveStyle({ fontSize: 23 });
   });
 
   test('switching romanization off hides it in Practice', async () => {
     await openSettings();
-    await press(/Romanization/, 'switch');
-    await press('Back');
+    await pressControl(/Romanization/, 'switch');
+    await pressControl('Back');
     await submitSearch('사과');
     expect(screen.getByLabelText('사과')).toBeOnTheScreen();
     expect(screen.queryByText(/sagwa/)).not.toBeOnTheScreen();
@@ -53,9 +59,9 @@ describe('preferences', () => {
 
   test('switching haptics off stops the feedback', async () => {
     const services = await openSettings();
-    await press(/Haptics/, 'switch');
+    await pressControl(/Haptics/, 'switch');
     const playHaptic = jest.spyOn(services.haptics, 'play');
-    await press('Back');
+    await pressControl('Back');
     expect(playHaptic).not.toHaveBeenCalled();
   });
 });
@@ -66,7 +72,7 @@ test.each([
   [/Licences and credits/, '표준국어대사전'],
 ])('%s opens its page', async (row, expectedText) => {
   await openSettings();
-  await press(row);
+  await pressControl(row);
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
@@ -83,22 +89,22 @@ describe('reminder', () => {
   test('is scheduled only after opting in', async () => {
     const { notifications } = await openSettings();
     expect(notifications.reminders).toEqual([]);
-    await press(/Daily reminder/, 'switch');
+    await pressControl(/Daily reminder/, 'switch');
     expect(notifications.reminders[0].date).toEqual(new Date(2027, 0, 4, 19));
   });
 
   test('moves to the chosen time', async () => {
     const { notifications } = await openSettings({ preferences });
-    await press(/Reminder time/);
-    await press('Later hour');
-    await press('Earlier minute');
-    await press(/Remind me at 8:55/);
+    await pressControl(/Reminder time/);
+    await pressControl('Later hour');
+    await pressControl('Earlier minute');
+    await pressControl(/Remind me at 8:55/);
     expect(notifications.reminders[0].date).toEqual(new Date(2027, 0, 4, 20, 55));
   });
 
   test('is cancelled when switched off', async () => {
     const { notifications } = await openSettings({ preferences });
-    await press(/Daily reminder/, 'switch');
+    await pressControl(/Daily reminder/, 'switch');
     expect(notifications.reminders).toEqual([]);
   });
 
@@ -108,7 +114,7 @@ describe('reminder', () => {
       addHistory: ({ learner }) => learner.practiseChallenge(CHALLENGE_SENTENCE_COUNT - 1),
     });
     expect(notifications.reminders[0].date).toEqual(new Date(2027, 0, 4, 19));
-    await press(/Today's challenge/);
+    await pressControl(/Today's challenge/);
     await recordSpeech();
     expect(notifications.reminders[0].date).toEqual(new Date(2027, 0, 5, 19));
   });
@@ -117,8 +123,8 @@ describe('reminder', () => {
     const services = createFakeServices();
     services.permissions.statuses.notifications = 'denied';
     await openSettings({ services });
-    await press(/Daily reminder/, 'switch');
-    await press('Settings');
+    await pressControl(/Daily reminder/, 'switch');
+    await pressControl('Settings');
     expect(screen.getByRole('switch', { name: /Daily reminder/ })).not.toBeChecked();
     expect(services.permissions.openSettingsCount).toBe(1);
   });

@@ -14,18 +14,18 @@ const test = baseTest.extend({
   },
 });
 
-async function press(page, name) {
+async function pressButton(page, name) {
   await page.getByRole('button', { name }).click();
 }
 
 async function completeOnboarding(page) {
   await page.getByRole('radio', { name: 'Tiếng Việt' }).click();
-  await press(page, 'Continue');
-  await press(page, 'Start practising');
+  await pressButton(page, 'Continue');
+  await pressButton(page, 'Start practising');
 }
 
 async function openPracticeAsGuest(page, text) {
-  await press(page, 'Continue as guest');
+  await pressButton(page, 'Continue as guest');
   await completeOnboarding(page);
   await page.getByRole('textbox').fill(text);
   await page.keyboard.press('Enter');
@@ -70,16 +70,16 @@ test('the slow model audio is clearly longer than the normal one', async ({ page
 });
 
 test('a test login buys Ttobak Plus and keeps it after a restart', async ({ page }) => {
-  await press(page, 'Continue with Google');
-  await press(page, 'Test Learner 1');
+  await pressButton(page, 'Continue with Google');
+  await pressButton(page, 'Test Learner 1');
   await completeOnboarding(page);
-  await press(page, 'Settings');
-  await press(page, 'Ttobak Plus');
-  await press(page, 'Subscribe for');
+  await pressButton(page, 'Settings');
+  await pressButton(page, 'Ttobak Plus');
+  await pressButton(page, 'Subscribe for');
   await expect(page.getByText('Welcome to Plus')).toBeVisible();
 
   await page.reload();
-  await press(page, 'Settings');
+  await pressButton(page, 'Settings');
 
   await expect(page.getByText('Paid until')).toBeVisible();
 });

@@ -4,7 +4,7 @@ import { delay } from 'es-toolkit';
 import { TONGUE_TWISTERS } from '../../content/games';
 import { createAttemptScore } from './fakeServices';
 import type { FakeServices } from './profiles';
-import { advanceTime, press, renderApp } from './renderApp';
+import { advanceTime, pressControl, renderApp } from './renderApp';
 
 const COUNTDOWN_STEPS_MS = [700, 700, 700];
 const FINISH_DELAY_MS = 1600;
@@ -20,8 +20,8 @@ export async function renderGamesApp(options = {}) {
 }
 
 export async function openGame(title: string) {
-  await press('Games', 'tab');
-  await press(new RegExp(title));
+  await pressControl('Games', 'tab');
+  await pressControl(new RegExp(title));
 }
 
 /** Also lays out the playfield, because the test renderer sends no layout events. */
@@ -36,8 +36,8 @@ export async function waitForCountdown() {
 /** Opens a game that was never played, and waits until its round accepts speech. */
 export async function startGame(title: string) {
   await openGame(title);
-  await press('Start');
-  if (title === 'Tongue twister') await press(new RegExp(TONGUE_TWISTERS[0].text));
+  await pressControl('Start');
+  if (title === 'Tongue twister') await pressControl(new RegExp(TONGUE_TWISTERS[0].text));
   await waitForCountdown();
 }
 

@@ -35,7 +35,7 @@ export async function renderApp({
 }
 
 /** Presses the control with this accessible name. */
-export async function press(name: string | RegExp, role = 'button') {
+export async function pressControl(name: string | RegExp, role = 'button') {
   await fireEvent.press(await screen.findByRole(role, { name }));
   await advanceTime(0);
 }
