@@ -3,7 +3,7 @@ import tongueTwisters from './games/tongueTwisters.json';
 import words from './games/words.json';
 import type { ContentItem, TongueTwister } from './types';
 
-const DIFFICULTIES: TongueTwister['difficulty'][] = ['easy', 'medium', 'hard'];
+export const DIFFICULTIES: TongueTwister['difficulty'][] = ['easy', 'medium', 'hard'];
 
 export const GAME_WORDS: ContentItem[] = words;
 

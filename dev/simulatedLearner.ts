@@ -1,4 +1,4 @@
-import type { AttemptScore, PhonemeScore } from '@ttobak/api';
+import { type AttemptScore, getTotalScore, type PhonemeScore } from '@ttobak/api';
 import { analyzeText, type Pattern, type Phoneme } from '@ttobak/korean';
 import { clamp, meanBy } from 'es-toolkit';
 import { uniformInt } from 'pure-rand/distribution/uniformInt';
@@ -74,7 +74,7 @@ export function createSimulatedLearner(store: Stores['progress']): SimulatedLear
     const accuracy = Math.round(meanBy(phonemes, ({ score }) => score));
     const fluency = drawScore(BEGINNER_FLUENCY);
     const completeness = 100;
-    const total = Math.round(0.5 * accuracy + 0.3 * fluency + 0.2 * completeness);
+    const total = getTotalScore({ accuracy, fluency, completeness });
     return { total, accuracy, fluency, completeness, phonemes, recognizedText: null };
   }
 

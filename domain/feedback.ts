@@ -5,6 +5,7 @@ import {
   FINALS,
   INITIALS,
   MEDIALS,
+  SILENT_INITIAL,
   type Syllable,
   type TextAnalysis,
 } from '@ttobak/korean';
@@ -12,7 +13,6 @@ import { meanBy, minBy } from 'es-toolkit';
 
 import { getScoreBand } from '../constants/scoreBands';
 
-const SILENT_INITIAL = 'ㅇ';
 const SPOKEN_JAMO = { initial: INITIALS, medial: MEDIALS, final: FINALS };
 
 export interface SoundFeedback {

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { CompletionScreen } from '../../components/CompletionScreen';
-import { Button, Card, Row, Text } from '../../components/ui';
+import { RetryButtons } from '../../components/RetryButtons';
+import { Card, Text } from '../../components/ui';
 import { WordButtons } from '../../components/WordButtons';
 import type { ListeningSummary } from '../../domain/listeningDrill';
 import { useTranslation } from '../../hooks/useAppearance';
@@ -42,16 +42,12 @@ export function DrillCompleteView({
         },
       ]}
       footer={
-        <Row gap="md" align="stretch">
-          <Button
-            variant="secondary"
-            icon="refresh"
-            label={t('listening.complete.again')}
-            onPress={onRestart}
-            style={styles.button}
-          />
-          <Button label={t('common.done')} onPress={onClose} style={styles.button} />
-        </Row>
+        <RetryButtons
+          retryLabel={t('listening.complete.again')}
+          continueLabel={t('common.done')}
+          onRetry={onRestart}
+          onContinue={onClose}
+        />
       }
     >
       {missedSets.length > 0 && (
@@ -67,5 +63,3 @@ export function DrillCompleteView({
     </CompletionScreen>
   );
 }
-
-const styles = StyleSheet.create({ button: { flex: 1 } });

@@ -1,4 +1,4 @@
-import type { Pattern } from '@ttobak/korean';
+import { FINALS, type Pattern, PATTERN_JAMO } from '@ttobak/korean';
 import type { ReactNode } from 'react';
 
 import { Card, Row, Text } from '../../components/ui';
@@ -6,19 +6,11 @@ import { RADIUS } from '../../constants/layout';
 import { useTranslation } from '../../hooks/useAppearance';
 
 /** `vowel` shows the seven basic vowels: ㅐ sounds the same as ㅔ. */
-const PATTERN_JAMO: Record<Pattern, string> = {
-  final: 'ㄱㄴㄷㄹㅁㅂㅇ',
-  aspirated: 'ㅋㅌㅍㅊ',
-  tense: 'ㄲㄸㅃㅆㅉ',
-  rl: 'ㄹ',
-  complexVowel: 'ㅘㅙㅚㅝㅞㅟㅢ',
-  glide: 'ㅑㅒㅕㅖㅛㅠ',
-  vowel: 'ㅏㅓㅗㅜㅡㅣㅔ',
-};
+const DISPLAYED_JAMO = { ...PATTERN_JAMO, final: FINALS, vowel: [...'ㅏㅓㅗㅜㅡㅣㅔ'] };
 
 export function PatternOverview({ pattern }: { pattern: Pattern }): ReactNode {
   const { t } = useTranslation();
-  const letters = PATTERN_JAMO[pattern].split('');
+  const letters = DISPLAYED_JAMO[pattern];
   return (
     <Card radius={RADIUS.card}>
       <Row

@@ -5,19 +5,13 @@ import { LevelMeter } from '../../components/recording/LevelMeter';
 import { RecordButton } from '../../components/recording/RecordButton';
 import { RecordingBlockedBanner } from '../../components/recording/RecordingBlockedBanner';
 import { ScoringErrorBanner } from '../../components/recording/ScoringErrorBanner';
+import { STATUS_KEYS } from '../../components/recording/statusKeys';
 import { Row, Text } from '../../components/ui';
 import type { PracticeItem } from '../../domain/practice';
 import { useTranslation } from '../../hooks/useAppearance';
 import { useIsCompactScreen } from '../../hooks/useIsCompactScreen';
 import { type ScoringResult, useSpeechScoring } from '../../hooks/useSpeechScoring';
 import { RecordingTimer } from './RecordingTimer';
-
-const STATUS_KEYS = {
-  idle: 'recording.hold',
-  starting: 'recording.starting',
-  recording: 'recording.listening',
-  scoring: 'recording.scoring',
-} as const;
 
 interface RecorderPanelProps {
   item: PracticeItem;

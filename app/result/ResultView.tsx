@@ -1,10 +1,10 @@
 import type { AttemptScore } from '@ttobak/api';
 import { analyzeText } from '@ttobak/korean';
 import { type ReactNode, useMemo } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { PlaybackButtons } from '../../components/PlaybackButtons';
-import { Button, Row, Screen } from '../../components/ui';
+import { RetryButtons } from '../../components/RetryButtons';
+import { Screen } from '../../components/ui';
 import { getFeedback, hasFailedBefore } from '../../domain/feedback';
 import { useTranslation } from '../../hooks/useAppearance';
 import { useIsCompactScreen } from '../../hooks/useIsCompactScreen';
@@ -55,16 +55,12 @@ export function ResultView({
     <Screen
       header={header}
       footer={
-        <Row gap="md" align="stretch">
-          <Button
-            variant="secondary"
-            icon="refresh"
-            label={t('common.retry')}
-            onPress={onRetry}
-            style={styles.button}
-          />
-          <Button label={t('common.next')} onPress={onNext} style={styles.button} />
-        </Row>
+        <RetryButtons
+          retryLabel={t('common.retry')}
+          continueLabel={t('common.next')}
+          onRetry={onRetry}
+          onContinue={onNext}
+        />
       }
     >
       <ScoreCard score={score} previousTotal={previousTotal} />
@@ -83,5 +79,3 @@ export function ResultView({
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ button: { flex: 1 } });

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { CHALLENGE_SENTENCE_COUNT } from '@ttobak/api';
+import { CHALLENGE_SENTENCE_COUNT, getTotalScore } from '@ttobak/api';
 import type { AttemptScore, Entitlement, UserDocument } from '@ttobak/api';
 import { analyzeText, type Phoneme } from '@ttobak/korean';
 import { meanBy, range } from 'es-toolkit';
@@ -41,7 +41,7 @@ export function createAttemptScore(
   });
   const accuracy = Math.round(meanBy(phonemes, ({ score }) => score));
   const completeness = 100;
-  const total = Math.round(0.5 * accuracy + 0.3 * fluency + 0.2 * completeness);
+  const total = getTotalScore({ accuracy, fluency, completeness });
   return { total, accuracy, fluency, completeness, phonemes, recognizedText: text };
 }
 

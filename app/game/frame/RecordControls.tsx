@@ -3,18 +3,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { RecordButton } from '../../../components/recording/RecordButton';
 import { ScoringErrorBanner } from '../../../components/recording/ScoringErrorBanner';
+import { STATUS_KEYS } from '../../../components/recording/statusKeys';
 import { Column, Text } from '../../../components/ui';
 import { RADIUS, SPACING } from '../../../constants/layout';
 import { useTranslation } from '../../../hooks/useAppearance';
 import { useIsCompactScreen } from '../../../hooks/useIsCompactScreen';
 import { SCENE_COLORS } from '../gameDesigns';
 import type { Round } from './useRound';
-
-const STATUS_KEYS = {
-  starting: 'recording.starting',
-  recording: 'recording.listening',
-  scoring: 'recording.scoring',
-} as const;
 
 export interface RecordControlsProps {
   round: Round;

@@ -13,13 +13,12 @@ import {
   SectionHeader,
   Text,
 } from '../../../components/ui';
-import { TONGUE_TWISTERS } from '../../../content/games';
+import { DIFFICULTIES, TONGUE_TWISTERS } from '../../../content/games';
 import type { TongueTwister } from '../../../content/types';
 import { getTwisterRuns } from '../../../domain/gameResults';
 import { useTranslation } from '../../../hooks/useAppearance';
 import { useProgress } from '../../../hooks/useStores';
 
-const DIFFICULTIES = ['easy', 'medium', 'hard'] as const;
 const DIFFICULTY_COLORS = { easy: 'success', medium: 'warning', hard: 'error' } as const;
 
 function TwisterRow({

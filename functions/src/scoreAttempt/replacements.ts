@@ -1,4 +1,4 @@
-import { decomposeSyllable, type TextAnalysis, type Variant } from '@ttobak/korean';
+import { decomposeSyllable, SILENT_INITIAL, type TextAnalysis, type Variant } from '@ttobak/korean';
 
 import { isSameSound } from './phoneticDistance';
 
@@ -13,7 +13,7 @@ export interface Replacement {
 
 function listSpokenJamo(spokenSyllable: string): string[] {
   const { initial, medial, final } = decomposeSyllable(spokenSyllable);
-  return [initial === 'ㅇ' ? '' : initial, medial, final].filter((jamo) => jamo !== '');
+  return [initial === SILENT_INITIAL ? '' : initial, medial, final].filter((jamo) => jamo !== '');
 }
 
 function createReplacement(

@@ -1,4 +1,4 @@
-import type { AttemptScore, PhonemeScore } from '@ttobak/api';
+import { type AttemptScore, getTotalScore, type PhonemeScore } from '@ttobak/api';
 import type { TextAnalysis } from '@ttobak/korean';
 import { compact, meanBy, range } from 'es-toolkit';
 
@@ -84,6 +84,6 @@ export function summarizeScores(
   const accuracy = Math.round(meanBy(spokenPhonemes, ({ score }) => score));
   const fluency = getFluency(segments, spokenSyllableCount);
   const completeness = Math.round((100 * spokenPhonemes.length) / phonemes.length);
-  const total = Math.round(0.5 * accuracy + 0.3 * fluency + 0.2 * completeness);
+  const total = getTotalScore({ accuracy, fluency, completeness });
   return { total, accuracy, fluency, completeness };
 }

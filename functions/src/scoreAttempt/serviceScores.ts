@@ -1,4 +1,10 @@
-import { decomposeSyllable, type Phoneme, type Syllable, type TextAnalysis } from '@ttobak/korean';
+import {
+  decomposeSyllable,
+  SILENT_INITIAL,
+  type Phoneme,
+  type Syllable,
+  type TextAnalysis,
+} from '@ttobak/korean';
 import { isEqual, uniqWith } from 'es-toolkit';
 
 import type { TimedScore, WordAssessment } from '../speech';
@@ -20,7 +26,9 @@ export function getReferenceText({ reading }: TextAnalysis): string {
 
 /** True when a sound change gave the syllable an initial that its spelling lacks: 어 in 먹어. */
 function hasCarriedInitial({ written, phonemes }: Syllable): boolean {
-  return phonemes[0].position === 'initial' && decomposeSyllable(written).initial === 'ㅇ';
+  return (
+    phonemes[0].position === 'initial' && decomposeSyllable(written).initial === SILENT_INITIAL
+  );
 }
 
 /** The service reports a doubled consonant, as in 만나, as one entry. */

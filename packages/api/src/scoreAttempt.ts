@@ -57,3 +57,11 @@ export const scoreAttemptResponseSchema = z.union([
   z.object({ error: z.enum(['silence', 'too_short']) }),
 ]);
 export type ScoreAttemptResponse = z.infer<typeof scoreAttemptResponseSchema>;
+
+export function getTotalScore({
+  accuracy,
+  fluency,
+  completeness,
+}: Pick<AttemptScore, 'accuracy' | 'fluency' | 'completeness'>): number {
+  return Math.round(0.5 * accuracy + 0.3 * fluency + 0.2 * completeness);
+}

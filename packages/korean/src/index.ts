@@ -7,9 +7,10 @@ export {
   INITIALS,
   isHangulSyllable,
   MEDIALS,
+  SILENT_INITIAL,
 } from './jamo';
 export { normalizeText } from './normalizeText';
-export { getPatternTags } from './patternTags';
+export { getPatternTags, PATTERN_JAMO } from './patternTags';
 export { getPronunciation } from './pronounce';
 export { romanizeText } from './romanizeText';
 export { splitText } from './splitText';

@@ -1,6 +1,6 @@
 import { PATTERNS, type Pattern, type PhonemePosition } from './types';
 
-const PATTERN_JAMO: Record<Exclude<Pattern, 'final'>, string[]> = {
+export const PATTERN_JAMO: Record<Exclude<Pattern, 'final'>, string[]> = {
   aspirated: [...'ㅋㅌㅍㅊ'],
   tense: [...'ㄲㄸㅃㅆㅉ'],
   rl: ['ㄹ'],
